@@ -1,0 +1,23 @@
+import { commonStandIns } from "./common.js";
+import createSecrets from "./secrets.js";
+import createStorage from "./storage.js";
+
+/** The keys of localStorage that start with the prefix, as a Map-like shelf. */
+const browserShelf = (prefix) => ({
+  get: (key) => localStorage.getItem(prefix + key),
+  set: (key, value) => localStorage.setItem(prefix + key, value),
+  delete: (key) => localStorage.removeItem(prefix + key),
+  keys: () =>
+    Object.keys(localStorage)
+      .filter((key) => key.startsWith(prefix))
+      .map((key) => key.slice(prefix.length)),
+});
+
+/** The platform that the dev entry hands to the app. */
+export function browserStandIns(phone) {
+  return {
+    ...commonStandIns(phone),
+    secrets: createSecrets(browserShelf(`${phone.id}/secrets/`)),
+    storage: createStorage(browserShelf(`${phone.id}/storage/`)),
+  };
+}

@@ -1,0 +1,21 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { fetch } from "expo/fetch";
+import { openSettings } from "expo-linking";
+import { apiUrl, device } from "./build";
+import connectivity from "./connectivity";
+import crypto from "./crypto";
+import keepAwake from "./keepAwake";
+import secrets from "./secrets";
+
+/** Everything that the app needs from a real phone. */
+export default {
+  apiUrl,
+  connectivity,
+  crypto,
+  device,
+  fetch,
+  keepAwake,
+  secrets,
+  storage: AsyncStorage,
+  systemSettings: { open: openSettings },
+};

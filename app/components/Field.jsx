@@ -1,0 +1,63 @@
+import { useState } from "react";
+import { TextInput, View } from "react-native";
+import { colors } from "../theme";
+import styles from "./Field.styles";
+import FieldError from "./FieldError";
+import IconButton from "./IconButton";
+import Text from "./Text";
+
+const AS_TYPED = { autoCapitalize: "none", autoCorrect: false };
+
+export default function Field({
+  label,
+  error,
+  hint,
+  secret = false,
+  onBlur,
+  style,
+  ...input
+}) {
+  const [isFocused, setIsFocused] = useState(false);
+  const [isRevealed, setIsRevealed] = useState(false);
+
+  return (
+    <View style={[styles.field, style]}>
+      <Text variant="secondary">{label}</Text>
+      <View
+        style={[
+          styles.box,
+          isFocused && styles.focused,
+          Boolean(error) && styles.invalid,
+        ]}
+      >
+        <TextInput
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          keyboardAppearance="dark"
+          placeholderTextColor={colors.placeholder}
+          selectionColor={colors.accent}
+          secureTextEntry={secret && !isRevealed}
+          onFocus={() => setIsFocused(true)}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          style={[styles.input, input.multiline && styles.multiline]}
+          {...(secret && AS_TYPED)}
+          {...input}
+        />
+        {secret && (
+          <IconButton
+            icon={isRevealed ? "eye-off-outline" : "eye-outline"}
+            label={isRevealed ? "Hide what I typed" : "Show what I typed"}
+            tone="secondary"
+            size={20}
+            onPress={() => setIsRevealed(!isRevealed)}
+          />
+        )}
+      </View>
+      <FieldError message={error} />
+      {!error && Boolean(hint) && <Text variant="secondary">{hint}</Text>}
+    </View>
+  );
+}

@@ -1,0 +1,43 @@
+import { View } from "react-native";
+import Icon from "./Icon";
+import styles from "./Row.styles";
+import Text from "./Text";
+import Touchable from "./Touchable";
+
+export default function Row({
+  icon,
+  label,
+  detail,
+  value,
+  valueTone = "secondary",
+  tone,
+  right,
+  style,
+  ...props
+}) {
+  const Frame = props.onPress ? Touchable : View;
+  const chevron = props.onPress && (
+    <Icon name="chevron-forward" size={18} tone="secondary" />
+  );
+
+  return (
+    <Frame style={[styles.row, style]} {...props}>
+      {icon && <Icon name={icon} size={22} tone={tone} />}
+      <View style={styles.words}>
+        <Text tone={tone}>{label}</Text>
+        {Boolean(detail) && <Text variant="secondary">{detail}</Text>}
+      </View>
+      {Boolean(value) && (
+        <Text
+          variant="secondary"
+          tone={valueTone}
+          numberOfLines={2}
+          style={styles.value}
+        >
+          {value}
+        </Text>
+      )}
+      {right === undefined ? chevron : right}
+    </Frame>
+  );
+}

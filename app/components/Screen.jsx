@@ -1,0 +1,45 @@
+import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
+import { use } from "react";
+import { KeyboardAvoidingView, ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import styles from "./Screen.styles";
+import ScreenTop from "./ScreenTop";
+
+/** Keeps a screen clear of the notch, the home bar and the keyboard. */
+export default function Screen({
+  scroll = true,
+  refreshControl,
+  footer,
+  children,
+  ...top
+}) {
+  const insets = useSafeAreaInsets();
+  const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const clearsHomeBar = !isAboveTabBar && (scroll || Boolean(footer));
+  const safeArea = {
+    paddingTop: insets.top,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+    paddingBottom: clearsHomeBar ? insets.bottom : 0,
+  };
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <View style={[styles.fill, safeArea]}>
+        {Boolean(top.title) && <ScreenTop {...top} />}
+        {scroll ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            refreshControl={refreshControl}
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={styles.fill}>{children}</View>
+        )}
+        {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}

@@ -1,0 +1,82 @@
+import { useEffect, useState } from "react";
+import {
+  Animated,
+  KeyboardAvoidingView,
+  Modal,
+  Platform,
+  Pressable,
+  ScrollView,
+  View,
+} from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import IconButton from "./IconButton";
+import PromptLayer from "./PromptLayer";
+import styles from "./Sheet.styles";
+import Text from "./Text";
+
+const RISE_POINTS = 160;
+const RISE = {
+  toValue: 0,
+  duration: 180,
+  useNativeDriver: Platform.OS !== "web",
+};
+
+function Panel({ title, onClose, children }) {
+  const insets = useSafeAreaInsets();
+  const [drop] = useState(() => new Animated.Value(RISE_POINTS));
+  useEffect(() => Animated.timing(drop, RISE).start(), [drop]);
+
+  const position = {
+    marginTop: insets.top,
+    paddingBottom: insets.bottom,
+    transform: [{ translateY: drop }],
+  };
+  return (
+    <Animated.View style={[styles.panel, position]}>
+      <View style={styles.top}>
+        <Text
+          role="heading"
+          aria-level={2}
+          variant="heading"
+          style={styles.title}
+        >
+          {title}
+        </Text>
+        <IconButton icon="close" label="Close" onPress={onClose} />
+      </View>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        {children}
+      </ScrollView>
+    </Animated.View>
+  );
+}
+
+// The Modal itself does not animate: iOS cannot open one while another is sliding away.
+export default function Sheet({ visible, ...panel }) {
+  if (!visible) return null;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={["portrait", "landscape"]}
+      aria-label={panel.title}
+      onRequestClose={panel.onClose}
+    >
+      <PromptLayer>
+        <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={panel.onClose}
+            style={styles.outside}
+          />
+          <Panel {...panel} />
+        </KeyboardAvoidingView>
+      </PromptLayer>
+    </Modal>
+  );
+}

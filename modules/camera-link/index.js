@@ -1,0 +1,2 @@
+export { createReassembler, toPackets } from "./bluetooth/framing.js";
+export { REPLY_UUID, REQUEST_UUID, SERVICE_UUID } from "./bluetooth/gatt.js";

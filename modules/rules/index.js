@@ -1,0 +1,14 @@
+export { audienceOf, membershipsOf } from "./audience.js";
+export { refuseAccess } from "./edits/access.js";
+export { applyEdit, withCurrentRecord } from "./edits/apply.js";
+export { deviceSchema, parseEdit } from "./edits/parse.js";
+export { ACCEPTED, refuse, SERIAL_TAKEN_MESSAGE } from "./edits/verdicts.js";
+export { firstVersion } from "./edits/versions.js";
+export * from "./forms.js";
+export * from "./inputs.js";
+export * from "./limits.js";
+export * from "./records.js";
+export * from "./roles.js";
+export * from "./settings/index.js";
+export * from "./status.js";
+export * from "./world.js";

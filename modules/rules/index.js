@@ -1,4 +1,5 @@
 export { audienceOf, membershipsOf } from "./audience.js";
+export * from "./coordinates.js";
 export { refuseAccess } from "./edits/access.js";
 export { applyEdit, withCurrentRecord } from "./edits/apply.js";
 export { deviceSchema, parseEdit } from "./edits/parse.js";

@@ -1,0 +1,6 @@
+import { StyleSheet } from "react-native";
+
+export default StyleSheet.create({
+  frame: { flex: 1, overflow: "hidden" },
+  content: { flex: 1 },
+});

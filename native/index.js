@@ -1,15 +1,18 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { fetch } from "expo/fetch";
 import { openSettings } from "expo-linking";
+import bluetooth from "./bluetooth";
 import { apiUrl, device } from "./build";
 import connectivity from "./connectivity";
 import crypto from "./crypto";
 import keepAwake from "./keepAwake";
 import secrets from "./secrets";
+import wifi from "./wifi";
 
 /** Everything that the app needs from a real phone. */
 export default {
   apiUrl,
+  bluetooth,
   connectivity,
   crypto,
   device,
@@ -18,4 +21,5 @@ export default {
   secrets,
   storage: AsyncStorage,
   systemSettings: { open: openSettings },
+  wifi,
 };

@@ -1,11 +1,14 @@
+import createBluetooth from "./bluetooth.js";
 import createConnectivity from "./connectivity.js";
 import createFetch from "./fetch.js";
 import createKeepAwake from "./keepAwake.js";
+import createWifi from "./wifi.js";
 
 /** The stand-ins that run in both Node and a browser. */
 export function commonStandIns(phone) {
   return {
     apiUrl: phone.apiUrl,
+    bluetooth: createBluetooth(phone),
     connectivity: createConnectivity(phone),
     crypto: {
       randomUUID: () => crypto.randomUUID(),
@@ -18,5 +21,6 @@ export function commonStandIns(phone) {
     systemSettings: {
       open: async () => phone.set({ settingsOpenedAt: Date.now() }),
     },
+    wifi: createWifi(phone),
   };
 }

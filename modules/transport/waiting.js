@@ -28,8 +28,9 @@ export async function sleep(ms, signal) {
 }
 
 /**
- * Gives `work` a time limit, which it can restart with `extend()`. Native calls
- * can hang even when aborted, so the work is raced and not only signalled.
+ * Gives `work` a time limit, which it can restart with `extend()` or replace
+ * with `allow(ms)`. Native calls can hang even when aborted, so the work is
+ * raced and not only signalled.
  */
 export async function withDeadline(ms, work, { signal } = {}) {
   if (signal?.aborted) throw abortedFailure();
@@ -41,11 +42,12 @@ export async function withDeadline(ms, work, { signal } = {}) {
   const outcome = new Promise((resolve, reject) => {
     const expire = () =>
       reject(new Failure("timeout", "There was no answer in time."));
-    const extend = () => {
+    const allow = (moreMs) => {
       clearTimeout(timer);
-      if (!settled) timer = setTimeout(expire, ms);
+      if (!settled) timer = setTimeout(expire, moreMs);
     };
-    const run = async () => work({ signal: controller.signal, extend });
+    const extend = () => allow(ms);
+    const run = async () => work({ signal: controller.signal, extend, allow });
 
     extend();
     run().then(resolve, reject);

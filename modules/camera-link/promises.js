@@ -1,0 +1,19 @@
+/** `Promise.withResolvers`, which Node 20 lacks. */
+export function deferred() {
+  const parts = {};
+  parts.promise = new Promise((resolve, reject) => {
+    Object.assign(parts, { resolve, reject });
+  });
+  return parts;
+}
+
+/** A call made while `work` is running shares its outcome. */
+export function shared(work) {
+  let running = null;
+  return () => {
+    running ??= work().finally(() => {
+      running = null;
+    });
+    return running;
+  };
+}

@@ -1,0 +1,21 @@
+import { sleep } from "../../transport/index.js";
+import { failure } from "../failures.js";
+
+const POLL_MS = 500;
+const START_LIMIT_MS = 90_000;
+
+/** Follows a camera's WiFi from its first `report` until it is ready, or throws why not. */
+export async function awaitWifi(control, firstReport, signal) {
+  const giveUpAt = Date.now() + START_LIMIT_MS;
+  let report = firstReport;
+
+  while (report.phase === "starting" && Date.now() < giveUpAt) {
+    await sleep(POLL_MS, signal);
+    report = await control.readWifi({ signal });
+  }
+
+  if (report.phase !== "ready") {
+    throw failure(report.error ?? "wifiDidNotStart");
+  }
+  return report;
+}

@@ -1,4 +1,4 @@
-export { audienceOf, membershipsOf } from "./audience.js";
+export { audienceOf, membershipOf, membershipsOf } from "./audience.js";
 export * from "./coordinates.js";
 export { refuseAccess } from "./edits/access.js";
 export { applyEdit, withCurrentRecord } from "./edits/apply.js";

@@ -1,0 +1,55 @@
+import compression from "compression";
+import cors from "cors";
+import express from "express";
+import helmet from "helmet";
+import { accountRoutes } from "./accounts/accountRoutes.js";
+import { authenticate } from "./accounts/sessions.js";
+import { signInRoutes } from "./accounts/signInRoutes.js";
+import { serialRoutes } from "./claims/routes.js";
+import { answerError, ApiError } from "./http/errors.js";
+import { healthRoutes } from "./http/healthRoutes.js";
+import { logRequests } from "./http/logRequests.js";
+import { photoRoutes } from "./photos/routes.js";
+import { sharingRoutes } from "./sharing/routes.js";
+import { syncRoutes } from "./sync/routes.js";
+
+const PREFLIGHT_CACHE_SECONDS = 3600;
+
+function forbidCaching(request, response, next) {
+  response.set("Cache-Control", "no-store");
+  next();
+}
+
+export function createApp(services) {
+  const { settings, log } = services;
+  const app = express();
+  app.set("trust proxy", settings.trustedProxies);
+  app.set("etag", false);
+
+  app.use(logRequests(log), helmet(), forbidCaching, compression());
+  if (settings.corsOrigins.length > 0) {
+    app.use(
+      cors({
+        origin: settings.corsOrigins,
+        exposedHeaders: ["Retry-After"],
+        maxAge: PREFLIGHT_CACHE_SECONDS,
+      }),
+    );
+  }
+
+  app.use(healthRoutes(services), signInRoutes(services));
+  app.use(
+    authenticate(services),
+    syncRoutes(services),
+    accountRoutes(services),
+    sharingRoutes(services),
+    serialRoutes(services),
+    photoRoutes(services),
+  );
+
+  app.use(() => {
+    throw new ApiError("notFound");
+  });
+  app.use(answerError(services));
+  return app;
+}

@@ -1,0 +1,62 @@
+import { spawn } from "node:child_process";
+import { once } from "node:events";
+import { createInterface } from "node:readline";
+import { fileURLToPath } from "node:url";
+import { startMailInbox } from "../../dev/mailInbox.js";
+import { serverEnv } from "../../dev/serverEnv.js";
+import { readSettings, startServer } from "../../server/index.js";
+import { createTestDatabase } from "./database.js";
+
+const SERVER_MAIN = fileURLToPath(
+  new URL("../../server/main.js", import.meta.url),
+);
+
+/** The real server in this process, with a database and a mail inbox of its own. */
+export async function startTestServer({ env: overrides } = {}) {
+  const database = await createTestDatabase();
+  const inbox = await startMailInbox();
+  const env = {
+    ...serverEnv({ databaseUrl: database.url, smtpUrl: inbox.url }),
+    ...overrides,
+  };
+  const server = await startServer(readSettings(env));
+  return {
+    url: server.url,
+    env,
+    databaseUrl: database.url,
+    inbox,
+    async close() {
+      await server.close();
+      await Promise.all([inbox.close(), database.drop()]);
+    },
+  };
+}
+
+/** The real server in a process of its own. `lines` emits each "line" of its log. */
+export async function spawnServer(env, { execArgv = [] } = {}) {
+  const child = spawn(process.execPath, [...execArgv, SERVER_MAIN], {
+    env: { ...env, LOG_LEVEL: "info" },
+    stdio: ["ignore", "pipe", "inherit"],
+  });
+  const exited = once(child, "close").then(([code]) => code);
+  const lines = createInterface({ input: child.stdout });
+
+  const url = await new Promise((resolve, reject) => {
+    lines.on("line", (line) => {
+      if (line.includes('"url"')) resolve(JSON.parse(line).url);
+    });
+    exited.then((code) => reject(new Error(`The server exited with ${code}`)));
+  });
+
+  function endWith(signal) {
+    child.kill(signal);
+    return exited;
+  }
+  return {
+    url,
+    process: child,
+    lines,
+    stop: () => endWith("SIGTERM"),
+    kill: () => endWith("SIGKILL"),
+  };
+}

@@ -59,3 +59,6 @@ export const settingsReport = (cameraId, fields) =>
     claimNumber: 1,
     ...fields,
   });
+
+export const cameraUpdate = (cameraId, fields, baseVersion = 1) =>
+  edit("camera.update", cameraId, fields, baseVersion);

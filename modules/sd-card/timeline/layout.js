@@ -1,7 +1,7 @@
 import { groupByVisit } from "./days.js";
 
 /** The last section whose `edge` is not past `value`. */
-function sectionAt(sections, edge, value) {
+function findSection(sections, edge, value) {
   let low = 0;
   let high = sections.length - 1;
   while (low < high) {
@@ -42,8 +42,10 @@ export function layOutDays(days, metrics) {
   const { columns, headingHeight, rowHeight } = metrics;
   const { sections, height, rowCount } = placeDays(days, metrics);
 
+  const sectionAt = (y) => findSection(sections, "top", y);
+
   function row(index) {
-    const section = sectionAt(sections, "firstRow", index);
+    const section = findSection(sections, "firstRow", index);
     const line = index - section.firstRow - 1;
     if (line < 0) return { index, section, top: section.top, tiles: null };
 
@@ -59,7 +61,7 @@ export function layOutDays(days, metrics) {
 
   /** The number of the row at a height, or of the nearest row. */
   function rowIndexAt(y) {
-    const section = sectionAt(sections, "top", y);
+    const section = sectionAt(y);
     const belowHeading = y - section.top - headingHeight;
     if (belowHeading < 0) return section.firstRow;
     const line = Math.floor(belowHeading / rowHeight);
@@ -94,7 +96,16 @@ export function layOutDays(days, metrics) {
     return row(section.firstRow + 1 + Math.floor(tile / columns)).top;
   }
 
-  return { height, row, rowIndexAt, tileIndexAt, filesBetween, topOf };
+  return {
+    height,
+    rowCount,
+    sectionAt,
+    row,
+    rowIndexAt,
+    tileIndexAt,
+    filesBetween,
+    topOf,
+  };
 }
 
 /**
@@ -102,7 +113,7 @@ export function layOutDays(days, metrics) {
  * went above them. At the very top it stays, so that a new capture shows.
  */
 export function keepPlace(y, before, after) {
-  if (y <= 0) return y;
+  if (y <= 0 || before.height === 0) return y;
   const index = before.rowIndexAt(y);
   const row = before.row(before.row(index).tiles ? index : index + 1);
   const newTop = after.topOf(row.tiles[0][0]);

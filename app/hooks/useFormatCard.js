@@ -1,0 +1,24 @@
+import { describeLoss } from "../utils/fileWords";
+import useAction from "./useAction";
+import useConfirm from "./useConfirm";
+import useServices from "./useServices";
+import useToast from "./useToast";
+
+/** Formats a camera's card, once the user has confirmed what will be lost. */
+export default function useFormatCard(cameraId) {
+  const card = useServices().sdCard.card(cameraId);
+  const confirm = useConfirm();
+  const toast = useToast();
+
+  return useAction(async () => {
+    const isConfirmed = await confirm({
+      title: "Format the SD card?",
+      message: describeLoss(await card.describeLoss()),
+      confirmLabel: "Format",
+      destructive: true,
+    });
+    if (!isConfirmed) return;
+    await card.format();
+    toast("SD card formatted");
+  });
+}

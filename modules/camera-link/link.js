@@ -5,16 +5,18 @@ import { createHolds } from "./connection/holds.js";
 import { createSession } from "./connection/session.js";
 import { IDLE, isConnected, stateFor } from "./connection/state.js";
 import { failure } from "./failures.js";
+import { createPairing } from "./pairing/pairing.js";
 import { createStepTimer } from "./stepTimer.js";
 import { createPhoneWifi } from "./wifi/phoneWifi.js";
 
 /** The signed-in user's link to one camera at a time. */
-export function createCameraLink({ platform, cloud, userId }) {
+export function createCameraLink({ platform, cloud, userId, deviceId }) {
   const store = createStore(() => IDLE);
   const { timeStep, setForeground } = createStepTimer();
   const radio = createRadio(platform, timeStep);
   const phoneWifi = createPhoneWifi(platform, cloud);
-  const parts = { platform, cloud, radio, userId };
+  const parts = { platform, cloud, radio, userId, deviceId };
+  const lockouts = new Map();
   let session = null;
   let closed = Promise.resolve();
 
@@ -89,6 +91,8 @@ export function createCameraLink({ platform, cloud, userId }) {
     stopRecording: async () => current().stopRecording(),
     changeWifi: async (details) => current().changeWifi(details),
     removeCamera,
+    createPairing: () =>
+      createPairing({ ...parts, timeStep, lockouts, leaveCamera: disconnect }),
     setForeground,
     stop,
   };

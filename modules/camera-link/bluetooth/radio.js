@@ -23,9 +23,9 @@ export function createRadio(platform, timeStep) {
 
   async function scan({ signal, onStart, onSighting }) {
     const manager = await client.ready(signal);
-    onStart?.();
     await runScan(manager, {
       signal,
+      onStart,
       onSighting(sighting, stop) {
         remember(sighting);
         onSighting(sighting, stop);

@@ -3,7 +3,7 @@ import { ignore } from "../failures.js";
 import { readAdvertisement } from "./advertisement.js";
 import { SERVICE_UUID } from "./gatt.js";
 
-export const SCAN_MS = 15_000;
+const SCAN_MS = 15_000;
 
 const LOW_LATENCY = 2;
 const SCAN_OPTIONS = { scanMode: LOW_LATENCY, allowDuplicates: true };
@@ -23,8 +23,8 @@ export function createScanner(os) {
     recentStarts = [...recentStarts, Date.now()].slice(-STARTS_PER_WINDOW);
   }
 
-  /** Reports each sighting until the time is up or `onSighting` calls `stop`. */
-  return async function scan(manager, { signal, onSighting }) {
+  /** Reports each sighting until the time is up or a callback uses the `stop` it is given. */
+  return async function scan(manager, { signal, onStart, onSighting }) {
     await waitForTurn(signal);
 
     let timer;
@@ -36,6 +36,7 @@ export function createScanner(os) {
       }
 
       timer = setTimeout(stop, SCAN_MS);
+      onStart?.(stop);
       manager
         .startDeviceScan([SERVICE_UUID], SCAN_OPTIONS, onResult)
         .catch(fail);

@@ -1,7 +1,6 @@
 import { ignore } from "../failures.js";
 import { shared } from "../promises.js";
-import { awaitWifi } from "../wifi/awaitWifi.js";
-import { toCameraWifi } from "../wifi/details.js";
+import { applyWifi } from "../wifi/cameraWifi.js";
 
 /** What the user can have a session's camera do. */
 export function createActions(session) {
@@ -25,10 +24,7 @@ export function createActions(session) {
   async function changeWifi(details) {
     await session.needBluetooth();
     await session.dropWifi();
-    await withFreshStatus(async () => {
-      const report = await control.setWifi(toCameraWifi(details), { signal });
-      if (report.mode === "network") await awaitWifi(control, report, signal);
-    });
+    await withFreshStatus(() => applyWifi(control, details, signal));
   }
 
   async function clearClaim() {

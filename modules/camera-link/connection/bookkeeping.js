@@ -1,40 +1,24 @@
-import { toRecordWifi } from "../wifi/details.js";
+import { toRecordStatus, toRecordWifi } from "../records.js";
 
 const REPORT_AT_LEAST_EVERY_MS = 60_000;
-
-function toRecordStatus(status) {
-  const { batteryPct, sdTotalMb, sdUsedMb, recording, temperatureC } = status;
-  const { card, storageId, newestFileId, fileCount } = status;
-  return {
-    batteryPct,
-    sdTotalMb,
-    sdUsedMb,
-    recording,
-    temperatureC: temperatureC && Math.round(temperatureC),
-    cardState: card,
-    storageId,
-    newestFileId,
-    fileCount,
-  };
-}
 
 const holds = (record, fields) =>
   Object.entries(fields).every(([key, value]) => record?.[key] === value);
 
 /** Carries news both ways between a connected camera and its record in the cloud. */
 export function createBookkeeping({ cloud, getRecord, control, userId }) {
-  let reported = { status: null, at: 0 };
+  let reported = { news: null, at: 0 };
   let reportedWifi = null;
   let hasCheckedFirmware = false;
 
   async function reportStatus(record, status) {
-    const fields = toRecordStatus(status);
+    const { reportedAt, temperatureC, ...news } = toRecordStatus(status);
     const isDue = Date.now() - reported.at >= REPORT_AT_LEAST_EVERY_MS;
-    if (!isDue && holds(reported.status, fields)) return;
+    if (!isDue && holds(reported.news, news)) return;
 
-    reported = { status: fields, at: Date.now() };
+    reported = { news, at: Date.now() };
     await cloud.reportStatus(record.id, {
-      status: { ...fields, reportedAt: status.reportedAt },
+      status: { ...news, reportedAt, temperatureC },
     });
   }
 

@@ -2,7 +2,7 @@ import { untilAborted } from "../../transport/index.js";
 import { failure, isLinkFault } from "../failures.js";
 import { controlOver } from "../osc/control.js";
 import { shared } from "../promises.js";
-import { awaitWifi } from "../wifi/awaitWifi.js";
+import { awaitWifi } from "../wifi/cameraWifi.js";
 import { createWifiChannel } from "../wifi/channel.js";
 import { holdHotspot } from "../wifi/hotspotHold.js";
 import { createProbe } from "../wifi/probe.js";

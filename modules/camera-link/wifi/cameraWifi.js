@@ -19,3 +19,10 @@ export async function awaitWifi(control, firstReport, signal) {
   }
   return report;
 }
+
+/** Gives a camera the WiFi form's values, and hears whether a network let it in. */
+export async function applyWifi(control, details, signal) {
+  const { wifiMode: mode, wifiSsid: ssid, wifiPassword: password } = details;
+  const report = await control.setWifi({ mode, ssid, password }, { signal });
+  if (mode === "network") await awaitWifi(control, report, signal);
+}

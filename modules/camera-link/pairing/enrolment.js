@@ -1,0 +1,97 @@
+import { toRecordStatus, toRecordWifi } from "../records.js";
+import { applyWifi } from "../wifi/cameraWifi.js";
+import { createClaimKeys } from "./claimKeys.js";
+import { createConversation } from "./conversation.js";
+import { findBySerial, planClaim } from "./ownership.js";
+
+/** Takes one chosen camera into the account. Its steps run in the order listed. */
+export function createEnrolment(parts, sighting) {
+  const { platform, cloud, userId, deviceId, signal } = parts;
+  const { serial } = sighting;
+  const claimKeys = createClaimKeys(platform, userId);
+  const conversation = createConversation(parts, sighting);
+  const newId = platform.crypto.randomUUID();
+  const learned = {};
+
+  /** One of the camera's controls, as a timed step. */
+  const ask = (name, ...parameters) =>
+    conversation.step(learned.pass, (control, options) =>
+      control[name](...parameters, options),
+    );
+
+  // A camera that is paired again keeps its record, and so its history and members.
+  const cameraId = () => findBySerial(cloud, serial)?.id ?? newId;
+
+  function membershipId() {
+    const id = cameraId();
+    const memberships = [...cloud.store.getState().rows.membership.values()];
+    const isOwners = (row) => row.cameraId === id && row.role === "owner";
+    return memberships.find(isOwners)?.id ?? id;
+  }
+
+  async function connect() {
+    learned.info = await conversation.open();
+  }
+
+  /** Changes nothing on the camera. Resolves with its record, if it has one. */
+  async function authenticate(code) {
+    const claimKey = await claimKeys.find(serial);
+    const claimed = await ask("checkCode", { code, claimKey });
+    const plan = await planClaim(parts, { serial, ...claimed });
+    Object.assign(learned, {
+      code,
+      pass: plan.pass,
+      release: plan.release,
+      claimKey: plan.action === "resume" ? claimKey : null,
+    });
+    return findBySerial(cloud, serial);
+  }
+
+  async function claim() {
+    const { claimNumber, secret, pass } = await ask("claim", {
+      code: learned.code,
+      claimKey: learned.claimKey ?? (await claimKeys.begin(serial)),
+      release: learned.release,
+      membershipId: membershipId(),
+      deviceId,
+    });
+    learned.pass = pass;
+    learned.claim = { claimNumber, claimSecret: secret, pass };
+  }
+
+  async function provision(wifiDetails) {
+    if (!learned.pass) await claim();
+    const control = {
+      setWifi: (wifi) => ask("setWifi", wifi),
+      readWifi: () => ask("readWifi"),
+    };
+    await applyWifi(control, wifiDetails, signal);
+    learned.status = await ask("readStatus");
+  }
+
+  /** Resolves with the camera's id once it is stored on the phone. */
+  async function save({ name, siteId }) {
+    const id = cameraId();
+    const { info, status } = learned;
+    const fields = { name, siteId, ...toRecordWifi(status.wifi) };
+
+    if (learned.claim) {
+      await cloud.addCamera({
+        ...fields,
+        ...learned.claim,
+        id,
+        serial,
+        model: info.model,
+        firmware: info.firmware,
+        membershipId: membershipId(),
+      });
+    } else {
+      await cloud.updateCamera(id, fields);
+    }
+    await cloud.reportStatus(id, { status: toRecordStatus(status) });
+    await claimKeys.finish(serial);
+    return id;
+  }
+
+  return { connect, authenticate, provision, save, close: conversation.close };
+}

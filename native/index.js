@@ -7,6 +7,8 @@ import connectivity from "./connectivity";
 import crypto from "./crypto";
 import keepAwake from "./keepAwake";
 import secrets from "./secrets";
+import TimePicker from "./TimePicker";
+import WebView from "./WebView";
 import wifi from "./wifi";
 
 /** Everything that the app needs from a real phone. */
@@ -21,5 +23,7 @@ export default {
   secrets,
   storage: AsyncStorage,
   systemSettings: { open: openSettings },
+  TimePicker,
+  WebView,
   wifi,
 };

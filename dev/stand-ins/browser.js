@@ -1,6 +1,8 @@
 import { commonStandIns } from "./common.js";
 import createSecrets from "./secrets.js";
 import createStorage from "./storage.js";
+import TimePicker from "./TimePicker.jsx";
+import WebView from "./WebView.jsx";
 
 /** The keys of localStorage that start with the prefix, as a Map-like shelf. */
 const browserShelf = (prefix) => ({
@@ -19,5 +21,7 @@ export function browserStandIns(phone) {
     ...commonStandIns(phone),
     secrets: createSecrets(browserShelf(`${phone.id}/secrets/`)),
     storage: createStorage(browserShelf(`${phone.id}/storage/`)),
+    TimePicker,
+    WebView,
   };
 }

@@ -1,6 +1,11 @@
+import { createSettings } from "./settings.js";
+import { createStream } from "./stream.js";
+
 /** The connected camera in terms that hold for any make. */
 export function createOscCamera(wire) {
   return {
     serial: wire.serial,
+    settings: createSettings(wire),
+    stream: createStream(wire),
   };
 }

@@ -4,6 +4,7 @@ export {
   SETTINGS,
   settingsSchema,
 } from "./catalogue.js";
+export { judgeClock } from "./clock.js";
 export {
   armedSpans,
   MAX_WINDOWS,

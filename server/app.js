@@ -21,7 +21,7 @@ function forbidCaching(request, response, next) {
 }
 
 export function createApp(services) {
-  const { settings, log } = services;
+  const { settings, log, limit } = services;
   const app = express();
   app.set("trust proxy", settings.trustedProxies);
   app.set("etag", false);
@@ -40,6 +40,7 @@ export function createApp(services) {
   app.use(healthRoutes(services), signInRoutes(services));
   app.use(
     authenticate(services),
+    limit("requestsPerDevice", ({ session }) => session.deviceId),
     syncRoutes(services),
     accountRoutes(services),
     sharingRoutes(services),

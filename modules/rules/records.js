@@ -93,5 +93,7 @@ export const RECORD_FIELDS = {
 /** A pass is not stored: the server signs it for the device that pulls. */
 export const RECORD_KINDS = [...Object.keys(RECORD_FIELDS), "pass"];
 
-export const publicRecord = (kind, row) =>
-  Object.fromEntries(RECORD_FIELDS[kind].map((field) => [field, row[field]]));
+export const pick = (row, fields) =>
+  Object.fromEntries(fields.map((field) => [field, row[field]]));
+
+export const publicRecord = (kind, row) => pick(row, RECORD_FIELDS[kind]);

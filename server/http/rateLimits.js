@@ -10,7 +10,7 @@ const RATES = {
   invitesPerUser: [200, HOUR],
   serialsPerUser: [300, HOUR],
   photosPerUser: [600, HOUR],
-  pushesPerDevice: [600, MINUTE],
+  requestsPerDevice: [1200, MINUTE],
 };
 
 /** `limit(rate, subject)` is middleware that counts each request against `subject(request)`. */

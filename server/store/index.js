@@ -1,21 +1,21 @@
-import { RateLimiterPostgres } from "rate-limiter-flexible";
 import { ConnectionError, Sequelize } from "sequelize";
 import { MINUTE, SECOND } from "../durations.js";
 import { SetupError } from "../settings.js";
 import { createWakeups } from "../sync/wakeups.js";
+import { openHotPath } from "./hotPath.js";
 import { createLookups } from "./lookups.js";
 import { migrate } from "./migrate.js";
-import { defineModels, RATE_LIMIT_TABLE } from "./models.js";
+import { defineModels } from "./models.js";
 import { startNotifications } from "./notifications.js";
 import { createOutbox } from "./outbox.js";
 import { clearSessions, prune } from "./prune.js";
-import { createFeedReader } from "./readFeed.js";
 import { write } from "./write.js";
 
 // PostgreSQL's classes for a lost connection, no resources and a shutdown; then Node's socket errors.
 const OUTAGE_CODE = /^(08|53|57|E[A-Z]+$)/;
 // The driver gives these no code.
-const OUTAGE_MESSAGE = /^Connection terminated|is not queryable$/;
+const OUTAGE_MESSAGE =
+  /^Connection terminated|^timeout exceeded|^Query read timeout|is not queryable$/;
 
 function isOutage(error) {
   const { code, message } = error.original ?? error;
@@ -30,13 +30,13 @@ async function connect(url) {
   const sequelize = new Sequelize(url, {
     logging: false,
     define: { timestamps: false },
-    pool: { max: 10, acquire: 15 * SECOND, idle: MINUTE },
+    pool: { max: 8, acquire: 15 * SECOND, idle: MINUTE },
     dialectOptions: {
       keepAlive: true,
       connectionTimeoutMillis: 10 * SECOND,
       // A frozen process must not hold its locks for ever.
       idle_in_transaction_session_timeout: MINUTE,
-      // Compiling the feed's query takes far longer than running it.
+      // Compiling a query takes far longer than any of ours runs.
       options: "-c jit=off",
     },
   });
@@ -56,15 +56,16 @@ async function connect(url) {
 /** All that the server keeps, in PostgreSQL. */
 export async function openStore(url, log) {
   const sequelize = await connect(url);
+  const hotPath = openHotPath(url, sequelize.models, log);
   const wakeups = createWakeups();
   const notifications = startNotifications({ sequelize, url, wakeups, log });
 
   return {
-    ...createLookups({ sequelize }),
+    ...createLookups(sequelize),
     ...createOutbox(sequelize),
+    ...hotPath,
     wakeups,
     isOutage,
-    readFeed: createFeedReader(sequelize),
 
     async write(scope, change) {
       const { result, audience } = await write(sequelize, scope, change);
@@ -72,21 +73,12 @@ export async function openStore(url, log) {
       return result;
     },
 
-    createLimiter: (rate) =>
-      new RateLimiterPostgres({
-        ...rate,
-        storeClient: sequelize,
-        tableName: RATE_LIMIT_TABLE,
-        tableCreated: true,
-        clearExpiredByTimeout: false,
-      }),
-
     prune: () => prune(sequelize),
     endAllSessions: () => clearSessions(sequelize),
 
     async close() {
       await notifications.stop();
-      await sequelize.close();
+      await Promise.all([hotPath.close(), sequelize.close()]);
     },
   };
 }

@@ -1,89 +1,113 @@
 import { createWorld } from "@gloaming/modules/rules";
+import { Op } from "sequelize";
 import { lockAddresses, lockCameras, lockSites } from "./locks.js";
-import { readReceipts } from "./receipts.js";
-import { findAmong, pluck, runSql } from "./rows.js";
+import { RECEIPTS_QUERY } from "./receipts.js";
+import { pluck, selectAll, selectEach } from "./rows.js";
+
+/** The cameras of the rows that have any of the values in `{field: values}`. */
+async function findParents({ sequelize, transaction }, kind, valuesByField) {
+  if (Object.values(valuesByField).flat().length === 0) return [];
+  const rows = await sequelize.models[kind].findAll({
+    attributes: ["cameraId"],
+    group: ["cameraId"],
+    where: { [Op.or]: valuesByField },
+    raw: true,
+    transaction,
+  });
+  return pluck(rows, "cameraId");
+}
 
 async function findCameraIds(db, scope) {
-  const userIds = scope.wholeAccount ? [scope.userId] : [];
-  const emails = scope.withInvitations ? scope.emails : [];
-  const children = {
-    membership: { id: scope.membershipIds, userId: userIds },
-    placement: { id: scope.placementIds, byUserId: userIds },
-    invite: { id: scope.inviteIds, email: emails },
-  };
-  const parentsOnly = { attributes: ["cameraId"], group: ["cameraId"] };
+  const userId = scope.wholeAccount ? [scope.userId] : [];
+  const email = scope.withInvitations ? scope.emails : [];
+  return scope.cameraIds.concat(
+    await findParents(db, "membership", { id: scope.membershipIds, userId }),
+    await findParents(db, "placement", {
+      id: scope.placementIds,
+      byUserId: userId,
+    }),
+    await findParents(db, "invite", { id: scope.inviteIds, email }),
+  );
+}
 
-  let ids = scope.cameraIds;
-  for (const [kind, among] of Object.entries(children)) {
-    ids = ids.concat(
-      pluck(await findAmong(db, kind, among, parentsOnly), "cameraId"),
-    );
+async function takeLocks(db, scope) {
+  await lockAddresses(db, scope.emails);
+  const ids = await findCameraIds(db, scope);
+  const camera = await lockCameras(db, { ids, serials: scope.serials });
+  const standingOn = scope.withSites ? pluck(camera, "siteId") : [];
+  const site = await lockSites(db, [...scope.siteIds, ...standingOn]);
+  return { camera, site };
+}
+
+const rowsWhere = (db, kind, condition) =>
+  `${selectAll(db.sequelize.models[kind])} WHERE ${condition}`;
+
+function loadRelated(db, scope, cameraIds) {
+  const { emails, editIds, userId = null } = scope;
+  const ofCameras = `"cameraId" = ANY($cameraIds)`;
+  const invitees = `ARRAY(SELECT email FROM invites WHERE ${ofCameras})`;
+  const queries = {
+    user: rowsWhere(db, "user", `email = ANY($emails || ${invitees})`),
+    device: rowsWhere(
+      db,
+      "device",
+      `"userId" = (SELECT id FROM users WHERE email = $writer)`,
+    ),
+    membership: rowsWhere(db, "membership", ofCameras),
+    invite: rowsWhere(db, "invite", ofCameras),
+    receipt: RECEIPTS_QUERY,
+  };
+  if (scope.withContents) {
+    queries.settings = rowsWhere(db, "settings", "id = ANY($cameraIds)");
+    queries.placement = rowsWhere(db, "placement", ofCameras);
   }
-  return ids;
+  if (scope.withCodes) queries.code = rowsWhere(db, "code", "id = $writer");
+
+  const writer = emails[0] ?? null;
+  return selectEach(db, queries, {
+    cameraIds,
+    emails,
+    writer,
+    userId,
+    editIds,
+  });
 }
 
 /**
  * Whether someone still sees a site depends on its other cameras, of which
  * there may be a thousand. One for each person is enough to tell.
  */
-async function loadNeighbours(db, sites, cameraIds) {
-  if (sites.length === 0) return { cameras: [], memberships: [] };
-  const memberships = await runSql(
+async function loadNeighbours(db, siteIds, cameraIds) {
+  if (siteIds.length === 0) return {};
+  const oneEach = (column) => `id IN (
+    SELECT DISTINCT ON ("siteId", "userId") ${column}
+    FROM cameras JOIN memberships ON "cameraId" = cameras.id
+    WHERE "siteId" = ANY($siteIds) AND cameras.id <> ALL($cameraIds)
+    ORDER BY "siteId", "userId", cameras.id)`;
+  const queries = {
+    camera: rowsWhere(db, "camera", oneEach("cameras.id")),
+    membership: rowsWhere(db, "membership", oneEach("memberships.id")),
+  };
+  return selectEach(db, queries, { siteIds, cameraIds });
+}
+
+/** Locks what a scope names and then, in later statements that see every commit so far, reads the rest. */
+export async function loadWorld(db, scope) {
+  const locked = await takeLocks(db, scope);
+  const cameraIds = pluck(locked.camera, "id");
+  const related = await loadRelated(db, scope, cameraIds);
+  const neighbours = await loadNeighbours(
     db,
-    `SELECT DISTINCT ON ("siteId", "userId") memberships.*
-     FROM cameras JOIN memberships ON "cameraId" = cameras.id
-     WHERE "siteId" = ANY($1) AND cameras.id <> ALL($2)`,
-    [pluck(sites, "id"), cameraIds],
+    pluck(locked.site, "id"),
+    cameraIds,
   );
-  const cameras = await findAmong(db, "camera", {
-    id: pluck(memberships, "cameraId"),
-  });
-  return { cameras, memberships };
-}
 
-async function takeLocks(db, scope) {
-  await lockAddresses(db, scope.emails);
-  const ids = await findCameraIds(db, scope);
-  const cameras = await lockCameras(db, { ids, serials: scope.serials });
-  const standingOn = scope.withSites ? pluck(cameras, "siteId") : [];
-  const sites = await lockSites(db, [...scope.siteIds, ...standingOn]);
-  return { cameras, sites };
-}
-
-function worldOf(rowsByKind) {
   const base = {};
-  for (const [kind, rows] of Object.entries(rowsByKind)) {
-    base[kind] = new Map(rows.map((row) => [row.id, row]));
+  for (const [kind, rows] of [locked, related, neighbours].flatMap(
+    Object.entries,
+  )) {
+    base[kind] ??= new Map();
+    for (const row of rows) base[kind].set(row.id, row);
   }
   return createWorld(base);
-}
-
-/** Locks what a scope names and then, in later statements that see every commit so far, reads it. */
-export async function loadWorld(db, scope) {
-  const { cameras, sites } = await takeLocks(db, scope);
-  const cameraId = pluck(cameras, "id");
-  const withContents = scope.withContents ? cameraId : [];
-
-  const neighbours = await loadNeighbours(db, sites, cameraId);
-  const memberships = await findAmong(db, "membership", { cameraId });
-  const invites = await findAmong(db, "invite", { cameraId });
-  const users = await findAmong(db, "user", {
-    email: [...scope.emails, ...pluck(invites, "email")],
-  });
-  const account = users.filter(({ email }) => email === scope.emails[0]);
-
-  return worldOf({
-    user: users,
-    device: await findAmong(db, "device", { userId: pluck(account, "id") }),
-    site: sites,
-    camera: [...cameras, ...neighbours.cameras],
-    membership: [...memberships, ...neighbours.memberships],
-    invite: invites,
-    settings: await findAmong(db, "settings", { id: withContents }),
-    placement: await findAmong(db, "placement", { cameraId: withContents }),
-    code: await findAmong(db, "code", {
-      id: scope.withCodes ? scope.emails : [],
-    }),
-    receipt: await readReceipts(db, scope),
-  });
 }

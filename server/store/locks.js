@@ -1,9 +1,13 @@
 // Every write takes its locks in one order: addresses, cameras, sites, and last
 // the heads of the feeds. Within each, they are sorted.
-import { Transaction } from "sequelize";
-import { findAmong, pluck, runSql } from "./rows.js";
+import { pluck, runSql, selectAll, selectEach } from "./rows.js";
 
-const IN_ID_ORDER = { order: ["id"], lock: Transaction.LOCK.NO_KEY_UPDATE };
+async function lockRows(db, kind, condition, bind) {
+  if (Object.values(bind).flat().length === 0) return [];
+  const query = `${selectAll(db.sequelize.models[kind])} WHERE ${condition} ORDER BY id FOR NO KEY UPDATE`;
+  const { rows } = await selectEach(db, { rows: query }, bind);
+  return rows;
+}
 
 /**
  * One write at a time for an account. The lock is on its address because an
@@ -19,21 +23,18 @@ export function lockAddresses(db, emails) {
 
 /** While a camera is locked, nobody can change who its members are. */
 export async function lockCameras(db, { ids, serials }) {
-  const cameras = await findAmong(
+  const cameras = await lockRows(
     db,
     "camera",
-    { id: ids, serial: serials },
-    IN_ID_ORDER,
+    "id = ANY($ids) OR serial = ANY($serials)",
+    { ids, serials },
   );
-  const mergedInto = await findAmong(
-    db,
-    "camera",
-    { id: pluck(cameras, "mergedInto") },
-    IN_ID_ORDER,
-  );
+  const mergedInto = await lockRows(db, "camera", "id = ANY($ids)", {
+    ids: pluck(cameras, "mergedInto"),
+  });
   return [...cameras, ...mergedInto];
 }
 
 /** While a site is locked, nobody can change who sees it or put a camera on it. */
 export const lockSites = (db, ids) =>
-  findAmong(db, "site", { id: ids }, IN_ID_ORDER);
+  lockRows(db, "site", "id = ANY($ids)", { ids });

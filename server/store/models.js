@@ -105,8 +105,6 @@ const COLUMNS = {
 
 export const STORED_KINDS = Object.keys(COLUMNS);
 
-export const RATE_LIMIT_TABLE = "rate_limits";
-
 export function defineModels(sequelize) {
   for (const [kind, columns] of Object.entries(COLUMNS)) {
     sequelize.define(kind, {
@@ -117,6 +115,6 @@ export function defineModels(sequelize) {
   sequelize.define(
     "rateLimit",
     { key: { type: TEXT, primaryKey: true }, expire: BIGINT },
-    { tableName: RATE_LIMIT_TABLE },
+    { tableName: "rate_limits" },
   );
 }

@@ -1,10 +1,9 @@
 import { Op } from "sequelize";
 import { now } from "../durations.js";
-import { findRows } from "./rows.js";
 
 const NEXT_UNTAKEN = {
   order: ["dueAt"],
-  limit: 1,
+  raw: true,
   lock: true,
   skipLocked: true,
 };
@@ -16,12 +15,11 @@ export function createOutbox(sequelize) {
     takeDueMail: ({ retryAt }) =>
       sequelize.transaction(async (transaction) => {
         const due = { dueAt: { [Op.lte]: now() } };
-        const [mail] = await findRows(
-          { sequelize, transaction },
-          "mail",
-          due,
-          NEXT_UNTAKEN,
-        );
+        const mail = await mails.findOne({
+          where: due,
+          transaction,
+          ...NEXT_UNTAKEN,
+        });
         if (mail)
           await mails.update(
             { dueAt: retryAt },

@@ -1,7 +1,3 @@
-import { findRows } from "./rows.js";
-
-/** The verdicts already given on any of a user's edits. */
-export async function readReceipts(db, { userId, editIds }) {
-  if (editIds.length === 0) return [];
-  return findRows(db, "receipt", { userId, id: editIds });
-}
+/** Selects the verdicts already given on any of a user's edits. */
+export const RECEIPTS_QUERY = `
+  SELECT id, "userId", verdict FROM receipts WHERE "userId" = $userId AND id = ANY($editIds)`;

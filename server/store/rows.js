@@ -1,46 +1,35 @@
-import { Op, QueryTypes } from "sequelize";
+// `db` is `{sequelize, transaction?}` throughout the store. Times leave it as ISO strings.
+import { DataTypes, QueryTypes } from "sequelize";
 
-// `db` is `{sequelize, transaction?}` throughout the store.
+const ISO_TIME = `'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'`;
 
-function withIsoTimes(row) {
-  for (const field in row) {
-    if (row[field] instanceof Date) row[field] = row[field].toISOString();
-  }
-  return row;
+/** SQL that selects a model's fields, or all of them, with times already as text. */
+export function columnsOf(model, fields = Object.keys(model.getAttributes())) {
+  const column = (field) => {
+    const name = `${model.tableName}."${field}"`;
+    const isTime = model.getAttributes()[field].type instanceof DataTypes.DATE;
+    return isTime
+      ? `to_char(${name} AT TIME ZONE 'UTC', ${ISO_TIME}) AS "${field}"`
+      : name;
+  };
+  return fields.map(column).join(", ");
 }
 
-export async function findRows(
-  { sequelize, transaction },
-  kind,
-  where,
-  options,
-) {
-  const rows = await sequelize.models[kind].findAll({
-    where,
-    raw: true,
-    transaction,
-    ...options,
-  });
-  return rows.map(withIsoTimes);
+export const selectAll = (model) =>
+  `SELECT ${columnsOf(model)} FROM ${model.tableName}`;
+
+export const runSql = ({ sequelize, transaction }, sql, bind) =>
+  sequelize.query(sql, { bind, transaction, type: QueryTypes.SELECT });
+
+/** Runs `{name: query}` in one round trip, and resolves to `{name: rows}`. */
+export async function selectEach(db, queries, bind) {
+  const lists = Object.entries(queries).map(
+    ([name, query]) =>
+      `(SELECT coalesce(json_agg(found), '[]') FROM (${query}) AS found) AS "${name}"`,
+  );
+  const [rowsByName] = await runSql(db, `SELECT ${lists.join(", ")}`, bind);
+  return rowsByName;
 }
 
-/** Rows with any of the listed values, as `{field: values}`. Asks nothing if all lists are empty. */
-export async function findAmong(db, kind, valuesByField, options) {
-  const choices = Object.entries(valuesByField)
-    .filter(([, values]) => values.length > 0)
-    .map(([field, values]) => ({ [field]: [...new Set(values)] }));
-  return choices.length > 0
-    ? findRows(db, kind, { [Op.or]: choices }, options)
-    : [];
-}
-
-export async function runSql({ sequelize, transaction }, sql, bind) {
-  const rows = await sequelize.query(sql, {
-    bind,
-    transaction,
-    type: QueryTypes.SELECT,
-  });
-  return rows.map(withIsoTimes);
-}
-
-export const pluck = (rows, field) => rows.flatMap((row) => row[field] ?? []);
+export const pluck = (rows, field) =>
+  rows.map((row) => row[field]).filter((value) => value !== null);

@@ -27,7 +27,7 @@ const pushBody = z.object({
 });
 
 export function syncRoutes(services) {
-  const { store, limit, stopping } = services;
+  const { store, stopping } = services;
 
   /** Holds no database connection while it waits. */
   async function answerPull({ session, query }, response) {
@@ -65,12 +65,10 @@ export function syncRoutes(services) {
     response.json({ results, page: await pull(services, session, { since }) });
   }
 
-  return Router()
-    .get("/sync", answerPull)
-    .post(
-      "/sync",
-      limit("pushesPerDevice", ({ session }) => session.deviceId),
-      jsonBody(LIMITS.pushBytes),
-      answerPush,
-    );
+  return Router().get("/sync", answerPull).post(
+    "/sync",
+
+    jsonBody(LIMITS.pushBytes),
+    answerPush,
+  );
 }

@@ -1,5 +1,13 @@
 import { DataTypes } from "sequelize";
-import { childOf, creating, key, link, oneOf, required } from "./schema.js";
+import {
+  alterTable,
+  childOf,
+  createTables,
+  key,
+  link,
+  oneOf,
+  required,
+} from "./schema.js";
 
 const { BLOB, BOOLEAN, DATE, DOUBLE, INTEGER, JSON, TEXT, UUID } = DataTypes;
 
@@ -135,4 +143,8 @@ const INDEXES = [
   ["invites", ["email"]],
 ];
 
-export const up = creating(TABLES, INDEXES);
+export async function up({ context }) {
+  await createTables(context, TABLES, INDEXES);
+  // With room on its page, a camera's row is updated without touching any index.
+  await alterTable(context, "cameras SET (fillfactor = 45)");
+}

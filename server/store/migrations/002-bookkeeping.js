@@ -1,5 +1,5 @@
 import { DataTypes } from "sequelize";
-import { childOf, creating, key, required } from "./schema.js";
+import { alterTable, childOf, createTables, key, required } from "./schema.js";
 
 const { BIGINT, BOOLEAN, DATE, INTEGER, JSON, TEXT, UUID } = DataTypes;
 
@@ -19,14 +19,15 @@ const TABLES = {
     createdAt: required(DATE),
   },
   feed: {
-    userId,
-    kind: key(required(TEXT)),
     id: key(required(UUID)),
+    kind: key(required(TEXT)),
+    userId,
     seq: required(BIGINT),
     gone: required(BOOLEAN),
   },
   receipts: {
-    userId,
+    // No foreign key: checking it for each edit would double the cost of the insert.
+    userId: key(required(UUID)),
     id: key(required(UUID)),
     verdict: required(JSON),
     createdAt: required(DATE),
@@ -51,4 +52,8 @@ const TABLES = {
   },
 };
 
-export const up = creating(TABLES, [["feed", ["userId", "seq"]]]);
+export async function up({ context }) {
+  await createTables(context, TABLES, [["feed", ["userId", "seq"]]]);
+  // Every request is counted here, and a count is not worth waiting for the disk.
+  await alterTable(context, "rate_limits SET UNLOGGED");
+}

@@ -17,14 +17,19 @@ export const childOf = (model) => ({
   allowNull: false,
 });
 
-/** A migration that adds tables, and indexes given as `[table, fields, options]`. */
-export const creating =
-  (tables, indexes) =>
-  async ({ context: { queryInterface, transaction } }) => {
-    for (const [table, columns] of Object.entries(tables)) {
-      await queryInterface.createTable(table, columns, { transaction });
-    }
-    for (const [table, fields, options] of indexes) {
-      await queryInterface.addIndex(table, fields, { ...options, transaction });
-    }
-  };
+/** Each index is `[table, fields, options]`. */
+export async function createTables(
+  { queryInterface, transaction },
+  tables,
+  indexes,
+) {
+  for (const [table, columns] of Object.entries(tables)) {
+    await queryInterface.createTable(table, columns, { transaction });
+  }
+  for (const [table, fields, options] of indexes) {
+    await queryInterface.addIndex(table, fields, { ...options, transaction });
+  }
+}
+
+export const alterTable = ({ queryInterface, transaction }, change) =>
+  queryInterface.sequelize.query(`ALTER TABLE ${change}`, { transaction });

@@ -38,7 +38,7 @@ export async function request(fetch, url, options, consume) {
   }
 }
 
-async function readJson(response) {
+export async function readJson(response) {
   const text = await response.text();
   if (response.status === NO_CONTENT) return null;
   try {

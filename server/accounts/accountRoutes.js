@@ -52,10 +52,10 @@ export function accountRoutes({ store, vault, writer, limit }) {
   }
 
   async function deleteAccount({ session }, response) {
-    await writer.apply(session, {
-      type: "user.remove",
-      recordId: session.userId,
-    });
+    const edit = { type: "user.remove", recordId: session.userId };
+    await writer.apply(session, edit, (world) =>
+      world.remove("code", session.email),
+    );
     response.sendStatus(204);
   }
 

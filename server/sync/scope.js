@@ -68,6 +68,7 @@ const NEEDS = {
   "device.remove": () => ({ wholeAccount: true }),
   "user.update": () => ({ wholeAccount: true }),
   "user.remove": () => ({
+    withCodes: true,
     wholeAccount: true,
     withInvitations: true,
     ...CHANGES_ACCESS,

@@ -20,7 +20,6 @@ import {
   OWN_ACCOUNT_ROUTES,
   SIGNED_IN,
 } from "./accessTable.js";
-import { onEachBackend } from "./backends.js";
 
 async function gatherPeople(backend) {
   const people = { nobody: clientFor(backend, {}) };
@@ -97,7 +96,7 @@ async function checkRow(people, scene, [allowed, requestFor]) {
   }
 }
 
-onEachBackend("access", (backend) => {
+export default function access(backend) {
   it("follows the table of who may do what", async (t) => {
     const people = await gatherPeople(backend);
     const scene = await setScene(backend, people);
@@ -119,4 +118,4 @@ onEachBackend("access", (backend) => {
       }
     }
   });
-});
+}

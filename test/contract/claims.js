@@ -18,7 +18,6 @@ import {
   sharedCamera,
   verdictsOn,
 } from "../support/scenes.js";
-import { onEachBackend } from "./backends.js";
 
 const verify = (token, { fields }) =>
   jwt.verify(token, fields.claimSecret, { audience: fields.serial });
@@ -40,7 +39,7 @@ async function revokedOn({ owner, cameraId, pairing }) {
   return revocationList ? verify(revocationList, pairing).revoked : [];
 }
 
-onEachBackend("claims and passes", (backend) => {
+export default function claims(backend) {
   it("signs a pass for each device", async () => {
     const scene = await sharedCamera(backend);
     const tablet = await signInAgain(backend, scene.member);
@@ -237,4 +236,4 @@ onEachBackend("claims and passes", (backend) => {
     assert.deepEqual(verdicts, ["noAccess", "invalid", "noAccess", "noAccess"]);
     assert.deepEqual(await owner.pullAfresh(), before);
   });
-});
+}

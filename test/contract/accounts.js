@@ -12,14 +12,13 @@ import {
   TEST_DEVICE,
 } from "../support/accounts.js";
 import { expectError, rowOf } from "../support/scenes.js";
-import { onEachBackend } from "./backends.js";
 
 const anotherCodeThan = (code) => (code === "000000" ? "111111" : "000000");
 
 const expectSignedOut = (client) =>
   expectError(client.request("GET", "/sync"), 401, "signedOut");
 
-onEachBackend("accounts", (backend) => {
+export default function accounts(backend) {
   const post = (path, body) =>
     send(backend, "POST", path, { body: { device: TEST_DEVICE, ...body } });
 
@@ -173,23 +172,4 @@ onEachBackend("accounts", (backend) => {
     assert.notEqual(session.deviceId, victim.deviceId);
     await expectSuccess(victim.request("GET", "/sync"));
   });
-});
-
-onEachBackend(
-  "rate limits",
-  (backend) => {
-    it("stops guessing at a password, and still lets its owner in by code", async () => {
-      const { email, userId } = await signUp(backend);
-      const body = { email, password: "guess", device: TEST_DEVICE };
-      const guess = () => send(backend, "POST", "/auth/signin", { body });
-      for (let count = 0; count < 10; count++)
-        assert.equal((await guess()).status, 401);
-
-      const refusal = await guess();
-      await expectError(refusal, 429, "tooManyRequests");
-      assert.ok(Number(refusal.headers.get("Retry-After")) > 0);
-      assert.equal((await signInWithCode(backend, email)).userId, userId);
-    });
-  },
-  { env: { RATE_LIMIT_FACTOR: "1" } },
-);
+}

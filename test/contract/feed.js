@@ -17,12 +17,11 @@ import {
   sharedCamera,
   verdictsOn,
 } from "../support/scenes.js";
-import { onEachBackend } from "./backends.js";
 
 const page = (client, query = "") =>
   expectSuccess(client.request("GET", `/sync?${query}`));
 
-onEachBackend("the feed", (backend) => {
+export default function feed(backend) {
   it("sends exactly the public fields of every kind, and never a camera's secret", async () => {
     const { owner, pairing } = await sharedCamera(backend);
     const { changes } = await page(owner);
@@ -157,4 +156,4 @@ onEachBackend("the feed", (backend) => {
       "updateNeeded",
     );
   });
-});
+}

@@ -25,7 +25,6 @@ import {
   rowOf,
   sharedCamera,
 } from "../support/scenes.js";
-import { onEachBackend } from "./backends.js";
 
 const WHOLE_CAMERA = {
   site: 1,
@@ -48,7 +47,7 @@ const WAYS_TO_LOSE_ACCESS = {
     owner.request("DELETE", "/account"),
 };
 
-onEachBackend("sharing", (backend) => {
+export default function sharing(backend) {
   it("mails an invitation, which waits for someone who has no account yet", async () => {
     const { owner, cameraId } = await ownerWithCamera(backend);
     const email = newEmail();
@@ -201,4 +200,4 @@ onEachBackend("sharing", (backend) => {
     assert.equal((await owner.pull()).invite.size, 0);
     await expectError(member.request("GET", "/sync"), 401, "signedOut");
   });
-});
+}

@@ -10,12 +10,11 @@ import {
   rowOf,
   sharedCamera,
 } from "../support/scenes.js";
-import { onEachBackend } from "./backends.js";
 
 const upload = ({ owner, placementId }, bytes) =>
   owner.request("POST", `/placements/${placementId}/photo`, bytes);
 
-onEachBackend("mount photos", (backend) => {
+export default function photos(backend) {
   it("serves members the first photo, upright and without its metadata", async () => {
     const scene = await sharedCamera(backend);
     const onItsSide = await greenPicture(64, 48)
@@ -67,4 +66,4 @@ onEachBackend("mount photos", (backend) => {
       null,
     );
   });
-});
+}

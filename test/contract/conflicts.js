@@ -23,7 +23,6 @@ import {
   rowOf,
   verdictsOn,
 } from "../support/scenes.js";
-import { onEachBackend } from "./backends.js";
 
 async function openPlacementsOf(client) {
   const { placement } = await client.pull();
@@ -32,7 +31,7 @@ async function openPlacementsOf(client) {
     .map(({ id }) => id);
 }
 
-onEachBackend("conflicts", (backend) => {
+export default function conflicts(backend) {
   async function twoPhones() {
     const { owner: phone, cameraId } = await ownerWithCamera(backend);
     const tablet = await signInAgain(backend, phone);
@@ -160,4 +159,4 @@ onEachBackend("conflicts", (backend) => {
     await expectAccepted(phone, cameraUpdate(cameraId, { name }));
     assert.equal((await camera()).name, name);
   });
-});
+}

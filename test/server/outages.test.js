@@ -1,0 +1,122 @@
+import assert from "node:assert/strict";
+import { after, before, test } from "node:test";
+import { startMailInbox } from "../../dev/mailInbox.js";
+import { serverEnv } from "../../dev/serverEnv.js";
+import { readSettings, startServer } from "../../server/index.js";
+import {
+  clientFor,
+  expectSuccess,
+  invite,
+  newEmail,
+  pushBody,
+  send,
+} from "../support/accounts.js";
+import { startCable } from "../support/cable.js";
+import { createTestDatabase } from "../support/database.js";
+import { cameraUpdate, newSite } from "../support/edits.js";
+import {
+  expectAccepted,
+  expectError,
+  ownerWithCamera,
+} from "../support/scenes.js";
+import { sql } from "../support/sql.js";
+
+const POSTGRES_PORT = 5432;
+
+let database, inbox, toDatabase, toMail, server;
+
+function start(databaseUrl, smtpUrl) {
+  const env = { ...serverEnv({ databaseUrl, smtpUrl }), LOG_LEVEL: "silent" };
+  return startServer(readSettings(env));
+}
+
+before(async () => {
+  database = await createTestDatabase();
+  inbox = await startMailInbox();
+  toDatabase = await startCable(database.url, POSTGRES_PORT);
+  toMail = await startCable(inbox.url);
+  server = await start(toDatabase.url, toMail.url);
+});
+
+after(async () => {
+  await server.close();
+  toDatabase.close();
+  toMail.close();
+  await Promise.all([inbox.close(), database.drop()]);
+});
+
+const statusOf = async (path) => (await send(server, "GET", path)).status;
+
+test("without PostgreSQL it answers 503, signs nobody out, and misses no change", async (t) => {
+  const unaffected = await start(database.url, inbox.url);
+  t.after(unaffected.close);
+  const { owner, cameraId } = await ownerWithCamera(server);
+  const { cursor } = await expectSuccess(owner.request("GET", "/sync"));
+  const poll = () => owner.request("GET", `/sync?since=${cursor}&wait=25`);
+  const waiting = poll();
+  await owner.pull();
+
+  toDatabase.unplug();
+  await expectError(owner.request("GET", "/sync"), 503, "unavailable");
+  assert.deepEqual(
+    [await statusOf("/health"), await statusOf("/ready")],
+    [200, 503],
+  );
+  await assert.rejects(
+    start(toDatabase.url, inbox.url),
+    /Can't use the database at DATABASE_URL/,
+  );
+  await expectAccepted(
+    clientFor(unaffected, owner),
+    cameraUpdate(cameraId, { name: "Meanwhile" }),
+  );
+
+  toDatabase.plugIn();
+  // On a slow machine the outage can catch the poll before it has begun to wait.
+  const reply = (await waiting).status === 503 ? poll() : waiting;
+  assert.equal(
+    (await expectSuccess(reply)).changes.camera[0].name,
+    "Meanwhile",
+  );
+  assert.equal(await statusOf("/ready"), 200);
+});
+
+test("pushes cut off by a lost database can be repeated, and each lands once", async () => {
+  const { owner } = await ownerWithCamera(server);
+  const sites = Array.from({ length: 20 }, () => newSite());
+  const pushes = sites.map((site) =>
+    owner.request("POST", "/sync", pushBody([site])),
+  );
+  await Promise.race(pushes);
+  toDatabase.unplug();
+  for (const { status } of await Promise.all(pushes))
+    assert.ok([200, 503].includes(status), `${status}`);
+
+  toDatabase.plugIn();
+  await expectAccepted(owner, ...sites);
+  assert.equal((await owner.pull()).site.size, sites.length + 1);
+});
+
+test("without SMTP a code is refused in plain words, and an invitation goes out later", async (t) => {
+  const { owner, cameraId } = await ownerWithCamera(server);
+  const email = newEmail();
+  toMail.unplug();
+  await expectError(
+    send(server, "POST", "/auth/code/request", { body: { email } }),
+    503,
+    "mailUnavailable",
+  );
+  await invite(owner, cameraId, { email });
+  await server.close();
+
+  await sql(
+    { databaseUrl: database.url },
+    `UPDATE mails SET "dueAt" = "createdAt"`,
+  );
+  const restarted = await start(database.url, inbox.url);
+  t.after(restarted.close);
+  assert.match(
+    (await inbox.waitFor(({ to }) => to === email)).subject,
+    /invited/,
+  );
+});

@@ -19,9 +19,9 @@ export function createEditActions({
   onQueued,
 }) {
   /** `makeFields(shownRows)` may answer null: there is nothing to change. */
-  async function enqueue(type, recordId, makeFields, id = newId()) {
+  async function enqueue(type, recordId, makeFields) {
     function makeEntry({ shown, confirmed, inSlotOf }) {
-      const edit = { id, type, recordId, fields: makeFields?.(shown) };
+      const edit = { id: newId(), type, recordId, fields: makeFields?.(shown) };
       if (edit.fields === null) return null;
       if (isReport(edit)) {
         edit.fields = { ...inSlotOf(edit)?.fields, ...edit.fields };
@@ -51,8 +51,9 @@ export function createEditActions({
   async function addCamera({ id, claimSecret, pass, ...fields }) {
     const { serial, claimNumber } = fields;
     const cameraId = ownCameraId(serial) ?? id ?? newId();
-    const editId = newId();
-    if (claimSecret) await keyring.saveSecret(editId, claimSecret);
+    if (claimSecret) {
+      await keyring.saveSecret({ recordId: cameraId, fields }, claimSecret);
+    }
     if (pass) {
       const held = await keyring.getPass(cameraId);
       const sameClaim = held?.claimNumber === claimNumber ? held : null;
@@ -60,7 +61,7 @@ export function createEditActions({
         { ...sameClaim, id: cameraId, claimNumber, token: pass },
       ]);
     }
-    await enqueue("camera.add", cameraId, () => fields, editId);
+    await enqueue("camera.add", cameraId, () => fields);
     await keyring.removeClaim(serial);
     return cameraId;
   }

@@ -39,9 +39,3 @@ export const supersedes = (newer, older) =>
   newer.type === older.type &&
   newer.recordId === older.recordId &&
   Object.keys(older.fields ?? {}).every((field) => field in newer.fields);
-
-export function isWorthTelling(entry, { code }) {
-  const wasAlreadyGone = entry.type.endsWith(".remove") && code === "noAccess";
-  const wasNeverLost = entry.resent && code === "removed";
-  return !isReport(entry) && !wasAlreadyGone && !wasNeverLost;
-}

@@ -1,6 +1,6 @@
 import { LIMITS } from "../../rules/index.js";
-import { isRefused, isWorthTelling, supersedes } from "../edits/entries.js";
 import { entriesForLostRecords } from "../edits/lostRecords.js";
+import { recordResults, renewRejected } from "../edits/results.js";
 import { ROW_KINDS } from "../local/replica.js";
 
 const isPairing = ({ type }) => type === "camera.add";
@@ -11,29 +11,6 @@ function markUnmentionedAsGone(changes, held) {
       if (!changes[kind].has(id)) changes[kind].set(id, null);
     }
   }
-}
-
-async function recordResults(queue, sent, results) {
-  const refusals = [];
-  const finished = [];
-  sent.forEach((entry, at) => {
-    // A newer report may have taken this one's slot meanwhile.
-    if (queue.inSlotOf(entry)?.id !== entry.id) return;
-    const { outcome, code, message } = results[at];
-    if (outcome === "rejected" && isWorthTelling(entry, results[at])) {
-      refusals.push({ ...entry, code, message });
-    } else {
-      finished.push(entry);
-    }
-  });
-  await queue.put(refusals);
-
-  const isOutdated = (old) =>
-    refusals.some(
-      (next) => next.position > old.position && supersedes(next, old),
-    );
-  const outdated = queue.all().filter(isRefused).filter(isOutdated);
-  await queue.remove([...finished, ...outdated]);
 }
 
 /**
@@ -77,7 +54,7 @@ export function createExchange(context) {
   async function toWire({ id, type, recordId, baseVersion, fields }) {
     const edit = { id, type, recordId, baseVersion, fields };
     if (!isPairing(edit)) return edit;
-    const claimSecret = await keyring.getSecret(id);
+    const claimSecret = await keyring.getSecret(edit);
     return { ...edit, fields: { ...fields, claimSecret } };
   }
 
@@ -89,10 +66,18 @@ export function createExchange(context) {
       sentAt: now(),
       signal,
     });
+    if (news.wasRestored) {
+      await ledger.changeQueue((queue) =>
+        renewRejected(queue, sent, results, context.newId),
+      );
+    }
     await takeIn(news);
+    if (!news.wasRestored) await settle(sent, results);
+  }
 
+  async function settle(sent, results) {
     const pairings = sent.filter(isPairing);
-    await Promise.all(pairings.map(({ id }) => keyring.removeSecret(id)));
+    await Promise.all(pairings.map(keyring.removeSecret));
     await departures.check(
       pairings.map(({ recordId }) => recordId),
       (cameraId) => ledger.confirmed().camera.has(cameraId),

@@ -1,7 +1,8 @@
 import pLimit from "p-limit";
 
 const passName = (cameraId) => `pass.${cameraId}`;
-const secretName = (editId) => `secret.${editId}`;
+const secretName = ({ recordId, fields }) =>
+  `secret.${recordId}.${fields.claimNumber}`;
 // The secure store takes only letters, digits and ".-_" in a key.
 const claimName = (serial) =>
   `claim.${serial.replace(/[^a-z\d-]/gi, (sign) => `_${sign.charCodeAt(0)}`)}`;
@@ -29,9 +30,9 @@ export function createKeyring(vault) {
     removePass: (cameraId) => vault.remove(passName(cameraId)),
 
     // A claim's secret waits here until the edit that registers it is answered.
-    getSecret: (editId) => vault.get(secretName(editId)),
-    saveSecret: (editId, secret) => vault.set(secretName(editId), secret),
-    removeSecret: (editId) => vault.remove(secretName(editId)),
+    getSecret: (pairing) => vault.get(secretName(pairing)),
+    saveSecret: (pairing, secret) => vault.set(secretName(pairing), secret),
+    removeSecret: (pairing) => vault.remove(secretName(pairing)),
 
     // What a pairing needs in order to finish after the app was closed.
     getClaim: (serial) => vault.get(claimName(serial)),

@@ -1,7 +1,5 @@
 import assert from "node:assert/strict";
 import { after, before, test } from "node:test";
-import { startMailInbox } from "../../dev/mailInbox.js";
-import { serverEnv } from "../../dev/serverEnv.js";
 import { readSettings, startServer } from "../../server/index.js";
 import {
   clientFor,
@@ -12,43 +10,40 @@ import {
   send,
 } from "../support/accounts.js";
 import { startCable } from "../support/cable.js";
-import { createTestDatabase } from "../support/database.js";
 import { cameraUpdate, newSite } from "../support/edits.js";
 import {
   expectAccepted,
   expectError,
   ownerWithCamera,
 } from "../support/scenes.js";
+import { startServerNeeds } from "../support/server.js";
 import { sql } from "../support/sql.js";
 
 const POSTGRES_PORT = 5432;
 
-let database, inbox, toDatabase, toMail, server;
+let needs, toDatabase, toMail, server;
 
-function start(databaseUrl, smtpUrl) {
-  const env = { ...serverEnv({ databaseUrl, smtpUrl }), LOG_LEVEL: "silent" };
-  return startServer(readSettings(env));
-}
+const start = (env) =>
+  startServer(readSettings({ ...needs.env, LOG_LEVEL: "silent", ...env }));
 
 before(async () => {
-  database = await createTestDatabase();
-  inbox = await startMailInbox();
-  toDatabase = await startCable(database.url, POSTGRES_PORT);
-  toMail = await startCable(inbox.url);
-  server = await start(toDatabase.url, toMail.url);
+  needs = await startServerNeeds();
+  toDatabase = await startCable(needs.databaseUrl, POSTGRES_PORT);
+  toMail = await startCable(needs.inbox.url);
+  server = await start({ DATABASE_URL: toDatabase.url, SMTP_URL: toMail.url });
 });
 
 after(async () => {
   await server.close();
   toDatabase.close();
   toMail.close();
-  await Promise.all([inbox.close(), database.drop()]);
+  await needs.close();
 });
 
 const statusOf = async (path) => (await send(server, "GET", path)).status;
 
 test("without PostgreSQL it answers 503, signs nobody out, and misses no change", async (t) => {
-  const unaffected = await start(database.url, inbox.url);
+  const unaffected = await start();
   t.after(unaffected.close);
   const { owner, cameraId } = await ownerWithCamera(server);
   const { cursor } = await expectSuccess(owner.request("GET", "/sync"));
@@ -63,7 +58,7 @@ test("without PostgreSQL it answers 503, signs nobody out, and misses no change"
     [200, 503],
   );
   await assert.rejects(
-    start(toDatabase.url, inbox.url),
+    start({ DATABASE_URL: toDatabase.url }),
     /Can't use the database at DATABASE_URL/,
   );
   await expectAccepted(
@@ -109,14 +104,11 @@ test("without SMTP a code is refused in plain words, and an invitation goes out 
   await invite(owner, cameraId, { email });
   await server.close();
 
-  await sql(
-    { databaseUrl: database.url },
-    `UPDATE mails SET "dueAt" = "createdAt"`,
-  );
-  const restarted = await start(database.url, inbox.url);
+  await sql(needs, `UPDATE mails SET "dueAt" = "createdAt"`);
+  const restarted = await start();
   t.after(restarted.close);
   assert.match(
-    (await inbox.waitFor(({ to }) => to === email)).subject,
+    (await needs.inbox.waitFor(({ to }) => to === email)).subject,
     /invited/,
   );
 });

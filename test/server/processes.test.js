@@ -3,43 +3,32 @@ import { execFile } from "node:child_process";
 import { after, before, test } from "node:test";
 import { fileURLToPath } from "node:url";
 import { promisify } from "node:util";
-import { startMailInbox } from "../../dev/mailInbox.js";
-import { serverEnv } from "../../dev/serverEnv.js";
 import {
   clientFor,
   expectSuccess,
   requestCode,
   signUp,
 } from "../support/accounts.js";
-import { createTestDatabase } from "../support/database.js";
 import { newPlacement, newSite } from "../support/edits.js";
 import { expectError, holdingsOf, ownerWithCamera } from "../support/scenes.js";
-import { spawnServer } from "../support/server.js";
+import { startTwoProcesses } from "../support/server.js";
 
-let database, inbox, env, first, second;
+let cluster, first, second;
 const logged = [];
 
-// Both start at once on an empty database, so both try to migrate it.
 before(async () => {
-  database = await createTestDatabase();
-  inbox = await startMailInbox();
-  env = serverEnv({ databaseUrl: database.url, smtpUrl: inbox.url });
-  const start = async () => ({ ...(await spawnServer(env)), inbox });
-  [first, second] = await Promise.all([start(), start()]);
+  cluster = await startTwoProcesses();
+  [first, second] = cluster.processes;
   first.lines.on("line", (line) => logged.push(line));
 });
-
-after(async () => {
-  await Promise.all([first.stop(), second.stop()]);
-  await Promise.all([inbox.close(), database.drop()]);
-});
+after(() => cluster.close());
 
 function run(script, args, overrides) {
   const path = fileURLToPath(
     new URL(`../../server/${script}`, import.meta.url),
   );
   return promisify(execFile)(process.execPath, [path, ...args], {
-    env: { ...env, ...overrides },
+    env: { ...cluster.env, ...overrides },
   });
 }
 

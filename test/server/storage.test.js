@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { after, before, test } from "node:test";
+import { readSettings, startServer } from "../../server/index.js";
 import { createLog } from "../../server/log.js";
 import { expireInvites } from "../../server/sharing/expiry.js";
 import { openStore } from "../../server/store/index.js";
@@ -65,6 +66,12 @@ test("no password, token, code or camera secret is stored in the clear", async (
   ]) {
     assert.ok(!stored.includes(secret));
   }
+});
+
+test("the server refuses to start with a key that cannot open its camera secrets", async () => {
+  await ownerWithCamera(server);
+  const settings = readSettings({ ...server.env, SECRET_KEY: "0".repeat(64) });
+  await assert.rejects(startServer(settings), /SECRET_KEY is not the key/);
 });
 
 test("deleting an account leaves no trace, not even of its removed cameras", async () => {

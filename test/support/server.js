@@ -11,25 +11,28 @@ const SERVER_MAIN = fileURLToPath(
   new URL("../../server/main.js", import.meta.url),
 );
 
-/** The real server in this process, with a database and a mail inbox of its own. */
-export async function startTestServer({ env: overrides } = {}) {
+/** A database and a mail inbox, with the settings that name them. */
+export async function startServerNeeds() {
   const database = await createTestDatabase();
   const inbox = await startMailInbox();
-  const env = {
-    ...serverEnv({ databaseUrl: database.url, smtpUrl: inbox.url }),
-    ...overrides,
-  };
-  const server = await startServer(readSettings(env));
   return {
-    url: server.url,
-    env,
+    env: serverEnv({ databaseUrl: database.url, smtpUrl: inbox.url }),
     databaseUrl: database.url,
     inbox,
-    async close() {
-      await server.close();
-      await Promise.all([inbox.close(), database.drop()]);
-    },
+    close: () => Promise.all([inbox.close(), database.drop()]),
   };
+}
+
+/** The real server in this process, with a database and a mail inbox of its own. */
+export async function startTestServer({ env: overrides } = {}) {
+  const needs = await startServerNeeds();
+  const env = { ...needs.env, ...overrides };
+  const server = await startServer(readSettings(env));
+  async function close() {
+    await server.close();
+    await needs.close();
+  }
+  return { ...needs, url: server.url, env, close };
 }
 
 /** The real server in a process of its own. `lines` emits each "line" of its log. */
@@ -59,4 +62,19 @@ export async function spawnServer(env, { execArgv = [] } = {}) {
     stop: () => endWith("SIGTERM"),
     kill: () => endWith("SIGKILL"),
   };
+}
+
+/** Two servers that start at once on one empty database, so both try to migrate it. */
+export async function startTwoProcesses() {
+  const needs = await startServerNeeds();
+  const start = async () => ({
+    ...(await spawnServer(needs.env)),
+    inbox: needs.inbox,
+  });
+  const processes = await Promise.all([start(), start()]);
+  async function close() {
+    await Promise.all(processes.map(({ stop }) => stop()));
+    await needs.close();
+  }
+  return { ...needs, processes, close };
 }

@@ -2,12 +2,17 @@
 // A claim is `{serial, claimNumber, secret}`.
 import { createSecretKey } from "node:crypto";
 import jwt from "jsonwebtoken";
+import { z } from "zod";
 
-function sign({ serial, claimNumber, secret }, contents) {
-  const payload = { aud: serial, claim: claimNumber, ...contents };
-  return jwt.sign(payload, createSecretKey(secret, "utf8"), {
-    noTimestamp: true,
-  });
+const revokedSchema = z.array(
+  z.union([z.object({ membership: z.guid() }), z.object({ device: z.guid() })]),
+);
+
+const keyOf = ({ secret }) => createSecretKey(secret, "utf8");
+
+function sign(claim, contents) {
+  const payload = { aud: claim.serial, claim: claim.claimNumber, ...contents };
+  return jwt.sign(payload, keyOf(claim), { noTimestamp: true });
 }
 
 export const signPass = (claim, { membership, device, role, after }) =>
@@ -17,3 +22,12 @@ export const signRevocationList = (claim, revoked) =>
   sign(claim, { use: "revocations", revoked });
 
 export const signRelease = (claim) => sign(claim, { use: "release" });
+
+/** Empty unless the token is a list that was signed for this claim. */
+export function readRevocationList(claim, token) {
+  try {
+    return revokedSchema.parse(jwt.verify(token, keyOf(claim)).revoked);
+  } catch {
+    return [];
+  }
+}

@@ -3,6 +3,7 @@ import {
   parseEdit,
   withCurrentRecord,
 } from "@gloaming/modules/rules";
+import { withCheckedClaim } from "../claims/registration.js";
 import { MINUTE } from "../durations.js";
 import { threeWordsFor } from "../three-words/index.js";
 import { scopeOf } from "./scope.js";
@@ -15,17 +16,9 @@ function clockOffsetOf(sentAt) {
   return Math.abs(offset) > CLOCK_TOLERANCE ? offset : 0;
 }
 
-function withSealedSecret({ claimSecret, ...fields }, { vault, userId }) {
-  const camera = { ...fields, ownerId: userId };
-  if (claimSecret)
-    return { ...fields, sealedSecret: vault.seal(camera, claimSecret) };
-  if (vault.opens(camera)) return { ...fields, resent: true };
-  return { ...fields, sealedSecret: null };
-}
-
 /** The parts of an edit that only the server can supply. */
 const COMPLETIONS = {
-  "camera.add": withSealedSecret,
+  "camera.add": withCheckedClaim,
   "placement.add": (fields) => ({
     ...fields,
     threeWords: threeWordsFor(fields.lat, fields.lng),

@@ -34,11 +34,12 @@ const NEEDS = {
   "site.add": site,
   "site.update": site,
   "site.remove": site,
-  "camera.add": (id, { serial, siteId, membershipId = id }) => ({
+  "camera.add": (id, { serial, siteId, membershipId = id, revoked }) => ({
     cameraIds: id,
     serials: serial,
     siteIds: siteId,
     membershipIds: membershipId,
+    withContents: revoked?.length > 0,
     withSites: true,
   }),
   "camera.update": (id, { siteId }) => ({

@@ -221,6 +221,29 @@ export default function claims(backend) {
     );
   });
 
+  it("takes back revocations that a restore lost, ahead of those made since", async () => {
+    const scene = await sharedCamera(backend);
+    const { owner, member, cameraId, pairing } = scene;
+    const { membership } = await passOf(member, scene);
+    const tablet = await signInAgain(backend, owner);
+    await expectSuccess(owner.request("DELETE", `/devices/${tablet.deviceId}`));
+
+    const { claimSecret, ...camera } = pairing.fields;
+    const kept = {
+      sealedSecret: (await rowOf(owner, "pass", cameraId)).sealedSecret,
+      revocationList: jwt.sign({ revoked: [{ membership }] }, claimSecret),
+    };
+    const resend = () => edit("camera.add", cameraId, { ...camera, ...kept });
+    await expectAccepted(owner, resend(), resend());
+
+    assert.deepEqual(await revokedOn(scene), [
+      { membership },
+      { device: tablet.deviceId },
+      { membership },
+    ]);
+    assert.deepEqual(await holdingsOf(member), {});
+  });
+
   it("lets no new record take the id of someone else's", async () => {
     const { owner, cameraId, siteId, placementId } =
       await ownerWithCamera(backend);

@@ -23,13 +23,3 @@ export const onCamera = (action, change) => (world, edit, actor) => {
     change(world, camera, edit, actor)
   );
 };
-
-/** Ends the passes of a `{membership}` or a `{device}`, once the camera hears. */
-export function revokePasses(world, cameraId, holder) {
-  const revoked = [...world.get("camera", cameraId).revoked, holder];
-  world.patch("camera", cameraId, {
-    revoked,
-    revocationCount: revoked.length,
-    revocationList: null,
-  });
-}

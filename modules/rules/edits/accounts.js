@@ -1,6 +1,5 @@
-import { revokePasses } from "./access.js";
 import { nameOf } from "./invites.js";
-import { endMembership } from "./members.js";
+import { endMembership, revokePasses } from "./revocations.js";
 import { ACCEPTED, refuse } from "./verdicts.js";
 import { conflicts, withFields } from "./versions.js";
 

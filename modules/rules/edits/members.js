@@ -1,17 +1,13 @@
 import { membershipOf } from "../audience.js";
 import { isDemotion } from "../roles.js";
-import { onCamera, revokePasses } from "./access.js";
+import { onCamera } from "./access.js";
+import { endMembership, revokePasses } from "./revocations.js";
 import { ACCEPTED, refuse } from "./verdicts.js";
 
 export function newMembership(world, { id, cameraId, role }, { userId, now }) {
   // A phone can pair a camera before its first pull has brought the user.
   const { email = null, displayName = null } = world.get("user", userId) ?? {};
   return { id, cameraId, userId, role, email, displayName, createdAt: now };
-}
-
-export function endMembership(world, { id, cameraId }) {
-  world.remove("membership", id);
-  revokePasses(world, cameraId, { membership: id });
 }
 
 export const changeRole = onCamera("share", (world, camera, { fields }) => {

@@ -1,6 +1,7 @@
 import { findCamera } from "./access.js";
 import { saveCameraFields } from "./cameras.js";
 import { newMembership } from "./members.js";
+import { recoverRevocations } from "./revocations.js";
 import { isOwnSite } from "./sites.js";
 import { ACCEPTED, refuse } from "./verdicts.js";
 import { firstVersion } from "./versions.js";
@@ -38,6 +39,19 @@ const newCamera = (world, { recordId, fields }, actor) => ({
   ...firstVersion(actor.now),
 });
 
+/** A newer claim replaces the stored one. The same claim can only fill in what is missing. */
+function takeClaim(world, camera, fields) {
+  const { claimNumber, sealedSecret, revoked } = fields;
+  if (claimNumber < camera.claimNumber) return;
+
+  if (claimNumber > camera.claimNumber) {
+    world.patch("camera", camera.id, freshClaim(fields));
+  } else if (sealedSecret && !camera.sealedSecret) {
+    world.patch("camera", camera.id, { sealedSecret });
+  }
+  if (revoked) recoverRevocations(world, camera.id, revoked);
+}
+
 function register(world, edit, actor) {
   const id = edit.fields.membershipId ?? edit.recordId;
   if (world.get("membership", id)) return refuse("invalid");
@@ -45,16 +59,8 @@ function register(world, edit, actor) {
   const camera = world.put("camera", newCamera(world, edit, actor));
   const owner = { id, cameraId: camera.id, role: "owner" };
   world.put("membership", newMembership(world, owner, actor));
+  takeClaim(world, camera, edit.fields);
   return ACCEPTED;
-}
-
-function takeNewerClaim(world, camera, fields) {
-  const { claimNumber, sealedSecret = null } = fields;
-  if (claimNumber > camera.claimNumber) {
-    world.patch("camera", camera.id, freshClaim(fields));
-  } else if (claimNumber === camera.claimNumber && !camera.sealedSecret) {
-    world.patch("camera", camera.id, { sealedSecret });
-  }
 }
 
 function pairAgain(world, camera, edit, actor) {
@@ -78,7 +84,7 @@ function pairAgain(world, camera, edit, actor) {
     );
     world.patch("camera", camera.id, { firmware: fields.firmware });
   }
-  takeNewerClaim(world, camera, fields);
+  takeClaim(world, camera, fields);
   return ACCEPTED;
 }
 

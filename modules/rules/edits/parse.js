@@ -47,6 +47,7 @@ const pairedCamera = cameraForm.extend({
   membershipId: idSchema.optional(),
   claimSecret: token.nullish(),
   sealedSecret: token.nullish(),
+  revocationList: z.string().nullish(),
   resent: z.boolean().optional(),
 });
 

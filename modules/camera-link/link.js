@@ -5,18 +5,19 @@ import { createHolds } from "./connection/holds.js";
 import { createSession } from "./connection/session.js";
 import { IDLE, isConnected, stateFor } from "./connection/state.js";
 import { failure } from "./failures.js";
+import { createLockouts } from "./pairing/lockouts.js";
 import { createPairing } from "./pairing/pairing.js";
 import { createStepTimer } from "./stepTimer.js";
 import { createPhoneWifi } from "./wifi/phoneWifi.js";
 
 /** The signed-in user's link to one camera at a time. */
-export function createCameraLink({ platform, cloud, userId, deviceId }) {
+export function createCameraLink({ platform, cloud }) {
   const store = createStore(() => IDLE);
   const { timeStep, setForeground } = createStepTimer();
   const radio = createRadio(platform, timeStep);
   const phoneWifi = createPhoneWifi(platform, cloud);
-  const parts = { platform, cloud, radio, userId, deviceId };
-  const lockouts = new Map();
+  const parts = { platform, cloud, radio };
+  const lockouts = createLockouts();
   let session = null;
   let closed = Promise.resolve();
 

@@ -1,3 +1,4 @@
+import { can } from "../../rules/index.js";
 import { toRecordStatus, toRecordWifi } from "../records.js";
 
 const REPORT_AT_LEAST_EVERY_MS = 60_000;
@@ -6,9 +7,10 @@ const holds = (record, fields) =>
   Object.entries(fields).every(([key, value]) => record?.[key] === value);
 
 /** Carries news both ways between a connected camera and its record in the cloud. */
-export function createBookkeeping({ cloud, getRecord, control, userId }) {
+export function createBookkeeping({ cloud, getRecord, control, camera }) {
   let reported = { news: null, at: 0 };
   let reportedWifi = null;
+  let reportedSettingsVersion = null;
   let hasCheckedFirmware = false;
 
   async function reportStatus(record, status) {
@@ -25,7 +27,7 @@ export function createBookkeeping({ cloud, getRecord, control, userId }) {
   async function reportWifi(record, status) {
     const fields = toRecordWifi(status.wifi);
     const isNews = !holds(record, fields) && !holds(reportedWifi, fields);
-    if (!isNews || record.ownerId !== userId) return;
+    if (!isNews || !can(record.role, "edit")) return;
 
     reportedWifi = fields;
     await cloud.updateCamera(record.id, fields);
@@ -45,6 +47,17 @@ export function createBookkeeping({ cloud, getRecord, control, userId }) {
     }
   }
 
+  async function reportSettings(record, status, signal) {
+    const snapshot = cloud.store.getState().rows.settings.get(record.id);
+    const knownVersion = reportedSettingsVersion ?? snapshot?.version;
+    const isNews = status.settingsVersion !== knownVersion;
+    if (!isNews || !can(record.role, "changeSettings")) return;
+
+    const { values, version } = await camera.settings.read({ signal });
+    reportedSettingsVersion = version;
+    await cloud.reportSettings(record.id, { ...values, version });
+  }
+
   async function reportFirmware(record, signal) {
     if (hasCheckedFirmware) return;
     const { firmware } = await control.readInfo({ signal });
@@ -62,6 +75,7 @@ export function createBookkeeping({ cloud, getRecord, control, userId }) {
       deliverRevocations(record, status, signal),
       reportStatus(record, status),
       reportWifi(record, status),
+      reportSettings(record, status, signal),
       reportFirmware(record, signal),
     ]);
   };

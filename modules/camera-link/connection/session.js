@@ -14,12 +14,12 @@ const HEARTBEAT_MS = 4000;
 
 /** One camera's two links, from the first Connect until the user leaves it. */
 export function createSession(cameraId, parts) {
-  const { platform, cloud, radio, phoneWifi, userId } = parts;
+  const { platform, cloud, radio, phoneWifi } = parts;
   const { fetch, crypto } = platform;
   const lifetime = new AbortController();
   const { signal } = lifetime;
 
-  const getRecord = () => cloud.store.getState().rows.camera.get(cameraId);
+  const getRecord = () => cloud.select.camera(cloud.store.getState(), cameraId);
   const { serial, model } = getRecord();
 
   /** Work that has been called off has no more say. */
@@ -49,7 +49,8 @@ export function createSession(cameraId, parts) {
   });
   const wire = createWire({ serial, bluetooth, wifi, pass, crypto });
   const control = createControl(wire);
-  const exchangeNews = createBookkeeping({ cloud, getRecord, control, userId });
+  const camera = { cameraId, model, ...createOscCamera(wire) };
+  const exchangeNews = createBookkeeping({ cloud, getRecord, control, camera });
 
   const isUp = () => Boolean(bluetooth.channel() ?? wifi.channel());
 
@@ -108,7 +109,7 @@ export function createSession(cameraId, parts) {
 
   return {
     cameraId,
-    camera: { cameraId, model, ...createOscCamera(wire) },
+    camera,
     control,
     signal,
     connect,

@@ -1,14 +1,12 @@
 import { toRecordStatus, toRecordWifi } from "../records.js";
 import { applyWifi } from "../wifi/cameraWifi.js";
-import { createClaimKeys } from "./claimKeys.js";
 import { createConversation } from "./conversation.js";
 import { findBySerial, planClaim } from "./ownership.js";
 
 /** Takes one chosen camera into the account. Its steps run in the order listed. */
 export function createEnrolment(parts, sighting) {
-  const { platform, cloud, userId, deviceId, signal } = parts;
+  const { platform, cloud, lockouts, signal } = parts;
   const { serial } = sighting;
-  const claimKeys = createClaimKeys(platform, userId);
   const conversation = createConversation(parts, sighting);
   const newId = platform.crypto.randomUUID();
   const learned = {};
@@ -31,12 +29,15 @@ export function createEnrolment(parts, sighting) {
 
   async function connect() {
     learned.info = await conversation.open();
+    return learned.info;
   }
 
   /** Changes nothing on the camera. Resolves with its record, if it has one. */
   async function authenticate(code) {
-    const claimKey = await claimKeys.find(serial);
-    const claimed = await ask("checkCode", { code, claimKey });
+    const claimKey = (await cloud.recallClaim(serial))?.claimKey;
+    const claimed = await lockouts.guard(serial, () =>
+      ask("checkCode", { code, claimKey }),
+    );
     const plan = await planClaim(parts, { serial, ...claimed });
     Object.assign(learned, {
       code,
@@ -47,13 +48,20 @@ export function createEnrolment(parts, sighting) {
     return findBySerial(cloud, serial);
   }
 
+  // Stored before the camera hears it, so a lost reply or a killed app loses nothing.
+  async function newClaimKey() {
+    const claimKey = platform.crypto.randomUUID();
+    await cloud.rememberClaim(serial, { claimKey });
+    return claimKey;
+  }
+
   async function claim() {
     const { claimNumber, secret, pass } = await ask("claim", {
       code: learned.code,
-      claimKey: learned.claimKey ?? (await claimKeys.begin(serial)),
+      claimKey: learned.claimKey ?? (await newClaimKey()),
       release: learned.release,
       membershipId: membershipId(),
-      deviceId,
+      deviceId: cloud.deviceId,
     });
     learned.pass = pass;
     learned.claim = { claimNumber, claimSecret: secret, pass };
@@ -89,9 +97,15 @@ export function createEnrolment(parts, sighting) {
       await cloud.updateCamera(id, fields);
     }
     await cloud.reportStatus(id, { status: toRecordStatus(status) });
-    await claimKeys.finish(serial);
     return id;
   }
 
-  return { connect, authenticate, provision, save, close: conversation.close };
+  return {
+    connect,
+    authenticate,
+    provision,
+    save,
+    blockedUntil: () => lockouts.until(serial),
+    close: conversation.close,
+  };
 }

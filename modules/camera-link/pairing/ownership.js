@@ -13,7 +13,7 @@ export function findBySerial(cloud, serial) {
  * it: `keep` the claim that it holds a pass for, `resume` one that this phone
  * began, or `begin` a new one. Throws if it may not have it at all.
  */
-export async function planClaim({ cloud, userId, signal }, camera) {
+export async function planClaim({ cloud, signal }, camera) {
   const { serial, claim, claimNumber } = camera;
 
   async function unlessOffline(call) {
@@ -42,7 +42,10 @@ export async function planClaim({ cloud, userId, signal }, camera) {
   }
 
   const record = findBySerial(cloud, serial);
-  if (verdict?.state === "taken" || (record && record.ownerId !== userId)) {
+  if (
+    verdict?.state === "taken" ||
+    (record && record.ownerId !== cloud.userId)
+  ) {
     throw failure("serialTaken");
   }
   if (claim === "none") return { action: "begin" };

@@ -4,11 +4,11 @@ import { createEnrolment } from "./enrolment.js";
 import { withSighting } from "./nearby.js";
 
 const FAILURES_BEFORE_HINT = 2;
-const LOCKOUT_SECONDS = 60;
 
-// The user can put these right without starting again.
+// The user can put these right on the spot, so they go back to the form that sent them.
 const MISTAKES = new Set([
   "wrongCode",
+  "lockedOut",
   "wrongPassword",
   "networkNotFound",
   "wifiDidNotStart",
@@ -20,9 +20,11 @@ const FRESH_ATTEMPT = {
   error: null,
   cameras: [],
   chosen: null,
+  info: null,
   record: null,
   blockedUntil: 0,
   hasWifi: false,
+  cameraId: null,
 };
 
 export const shouldToggleBluetooth = ({ failures }) =>
@@ -33,7 +35,7 @@ export const shouldToggleBluetooth = ({ failures }) =>
  * failed from any of them. While not `busy`, a state waits for the user.
  */
 export function createPairing(parts) {
-  const { radio, lockouts, leaveCamera } = parts;
+  const { radio, leaveCamera } = parts;
   const store = createStore(() => ({
     ...FRESH_ATTEMPT,
     attempt: 0,
@@ -44,32 +46,31 @@ export function createPairing(parts) {
 
   const oneMoreFailure = () => ({ failures: store.getState().failures + 1 });
 
-  function outcomeOf(error) {
-    if (error.code === "lockedOut") {
-      const seconds = error.retryAfterSeconds ?? LOCKOUT_SECONDS;
-      const blockedUntil = Date.now() + seconds * 1000;
-      lockouts.set(store.getState().chosen.serial, blockedUntil);
-      return { blockedUntil };
-    }
-    if (MISTAKES.has(error.code)) return { error };
-    return { error, state: "failed", ...oneMoreFailure() };
-  }
-
   /** Steps never overlap, and those of an attempt that has ended change nothing. */
   function run(step) {
     const own = attempt;
     const { signal } = own.controller;
     const publish = (changes) => signal.aborted || store.setState(changes);
 
-    publish({ busy: true, error: null });
-    working = working
-      .then(() => !signal.aborted && step({ own, signal, publish }))
-      .catch((error) => !signal.aborted && outcomeOf(error))
-      .then((outcome) => {
-        if (outcome?.state === "failed") own.enrolment?.close();
-        publish({ ...outcome, busy: false });
-      });
-    return working;
+    async function takeStep() {
+      if (signal.aborted) return;
+      try {
+        const changes = await step({ own, signal, publish });
+        publish({ busy: false, ...changes });
+      } catch (error) {
+        if (MISTAKES.has(error.code)) {
+          publish({ busy: false });
+          throw error;
+        }
+        own.enrolment?.close();
+        publish({ busy: false, state: "failed", error, ...oneMoreFailure() });
+      }
+    }
+
+    publish({ busy: true });
+    const taken = working.then(takeStep);
+    working = taken.catch(ignore);
+    return taken;
   }
 
   /** Runs a step only while the session is waiting for it, so a double tap is harmless. */
@@ -94,7 +95,7 @@ export function createPairing(parts) {
 
     const { cameras, chosen } = store.getState();
     if (cameras.length === 0) throw failure("cameraNotFound");
-    return chosen ? null : oneMoreFailure();
+    return chosen ? { busy: true } : oneMoreFailure();
   }
 
   function endAttempt() {
@@ -134,17 +135,20 @@ export function createPairing(parts) {
 
     return run(async ({ own, signal }) => {
       own.enrolment = createEnrolment({ ...parts, signal }, chosen);
-      await own.enrolment.connect();
-      const blockedUntil = lockouts.get(serial) ?? 0;
-      return { state: "authenticating", blockedUntil };
+      const info = await own.enrolment.connect();
+      const blockedUntil = own.enrolment.blockedUntil();
+      return { state: "authenticating", info, blockedUntil };
     });
   }
 
   const submitCode = (code) =>
-    answer("authenticating", async ({ own }) => {
-      if (Date.now() < store.getState().blockedUntil) return null;
-      const record = await own.enrolment.authenticate(code);
-      return { state: "provisioning", record };
+    answer("authenticating", async ({ own, publish }) => {
+      try {
+        const record = await own.enrolment.authenticate(code);
+        return { state: "provisioning", record };
+      } finally {
+        publish({ blockedUntil: own.enrolment.blockedUntil() });
+      }
     });
 
   const submitWifi = (details) =>
@@ -157,7 +161,7 @@ export function createPairing(parts) {
   async function finish(details) {
     const cameraId = await attempt.enrolment.save(details);
     await endAttempt();
-    store.setState({ state: "done" });
+    store.setState({ state: "done", cameraId });
     return cameraId;
   }
 

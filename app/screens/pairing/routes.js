@@ -1,0 +1,3 @@
+import AddCameraScreen from "./AddCameraScreen";
+
+export default [{ name: "AddCamera", component: AddCameraScreen }];

@@ -15,16 +15,16 @@ const isWorthRetrying = (error) =>
  * Speaks OSC through `send({path, body}, options)`, whichever link that uses:
  * checks every reply, repeats what went astray and waits out slow commands.
  */
-export function createCaller(send, crypto) {
+export function createCaller(send, { crypto, replyLimitMs = REPLY_LIMIT_MS }) {
   async function call(path, body, schema, options = {}) {
-    const { signal, timeoutMs = REPLY_LIMIT_MS } = options;
+    const { signal, timeoutMs = replyLimitMs, retries = RETRIES } = options;
 
     for (let retry = 0; ; retry += 1) {
       try {
         const sending = { ...options, timeoutMs, isRetry: retry > 0 };
         return readReply(schema, await send({ path, body }, sending));
       } catch (error) {
-        if (retry === RETRIES || !isWorthRetrying(error)) throw error;
+        if (retry === retries || !isWorthRetrying(error)) throw error;
       }
       await sleep(backoffDelay(retry, RETRY_BACKOFF), signal);
     }

@@ -11,6 +11,9 @@ import { toStatus } from "./status.js";
 
 const BRISK_REPLY_MS = 3500;
 
+// Each repeat of a wrong code would cost the user another of their five tries.
+const ONE_PATIENT_TRY = { retries: 0, timeoutMs: 30_000 };
+
 /** What the link itself asks of a camera. Each takes `{signal}` last. */
 export function createControl({ call, command }) {
   const withParameters = (name, fixed) => (parameters, options) =>
@@ -41,7 +44,10 @@ export function createControl({ call, command }) {
     keepWifiAwake: plain("_keepAlive"),
     sleepWifi: plain("_sleepWifi"),
 
-    checkCode: withParameters("_checkCode", overBluetooth(codeResults)),
+    checkCode: withParameters("_checkCode", {
+      ...overBluetooth(codeResults),
+      ...ONE_PATIENT_TRY,
+    }),
     claim: withParameters("_claim", overBluetooth(claimResults)),
     unclaim: plain("_unclaim"),
     applyRevocations: withParameters("_applyRevocations", {
@@ -56,9 +62,6 @@ export function createControl({ call, command }) {
  */
 export function controlOver(channel, pass) {
   const send = (message, options) =>
-    channel.send(
-      { ...message, pass },
-      { ...options, timeoutMs: BRISK_REPLY_MS },
-    );
-  return createControl(createCaller(send));
+    channel.send({ ...message, pass }, options);
+  return createControl(createCaller(send, { replyLimitMs: BRISK_REPLY_MS }));
 }

@@ -37,7 +37,7 @@ export function createWire({ serial, bluetooth, wifi, pass, crypto }) {
     return wifiChannel().get(url, { ...options, pass: pass.current() }, check);
   }
 
-  const caller = createCaller(send, crypto);
+  const caller = createCaller(send, { crypto });
 
   return {
     serial,

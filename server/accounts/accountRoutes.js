@@ -16,8 +16,9 @@ export function accountRoutes({ store, vault, writer, limit }) {
     const { code } = parse(codeForm, body);
     const scope = { withCodes: true, withInvitations: true };
     const isProven = await writer.write(session, scope, (world) => {
-      if (!redeemCode(world, vault, { email: session.email, code }))
+      if (!redeemCode(world, vault, { email: session.email, code })) {
         return false;
+      }
       world.patch("user", session.userId, { emailProven: true });
       world.patch("device", session.deviceId, { codeEnteredAt: now() });
       return true;

@@ -34,8 +34,9 @@ export function openSession(world, user, phone, { codeEnteredAt = null } = {}) {
 /** The devices stay listed, so that a lost one's passes can still be revoked. */
 export function endSessions(world, userId, { except } = {}) {
   for (const { id } of world.where("device", "userId", userId)) {
-    if (id !== except)
+    if (id !== except) {
       world.patch("device", id, { tokenHash: null, pushToken: null });
+    }
   }
 }
 

@@ -46,8 +46,9 @@ export function signInRoutes({ store, vault, mailer, limit }) {
   async function signIn({ body }, response) {
     const { email, password, device } = parse(signInBody, body);
     const user = await store.findUser(email);
-    if (!(await isPasswordOf(user, password)))
+    if (!(await isPasswordOf(user, password))) {
       throw new ApiError("wrongCredentials");
+    }
 
     const session = await write(email, (world) => {
       const hasChanged =

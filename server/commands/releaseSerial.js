@@ -7,8 +7,9 @@ import { runOnStore } from "./run.js";
 
 await runOnStore(async (store) => {
   const serial = serialSchema.safeParse(process.argv[2]).data;
-  if (!serial)
+  if (!serial) {
     throw new SetupError("Usage: npm run release-serial -w server -- SERIAL");
+  }
 
   const cameras = await store.findCameras(serial);
   const camera = cameras.find(({ deletedAt }) => !deletedAt);

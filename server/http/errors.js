@@ -42,8 +42,9 @@ export class ApiError extends Error {
 }
 
 export function throwIfRefused(verdict) {
-  if (verdict?.outcome === "rejected")
+  if (verdict?.outcome === "rejected") {
     throw new ApiError(verdict.code, verdict);
+  }
 }
 
 function classify(error, store) {

@@ -13,8 +13,9 @@ function nestsDeeperThan(levels, value) {
 }
 
 function limitNesting(request, response, next) {
-  if (nestsDeeperThan(MAX_NESTING, request.body))
+  if (nestsDeeperThan(MAX_NESTING, request.body)) {
     throw new ApiError("malformed");
+  }
   next();
 }
 

@@ -20,11 +20,12 @@ export function createOutbox(sequelize) {
           transaction,
           ...NEXT_UNTAKEN,
         });
-        if (mail)
+        if (mail) {
           await mails.update(
             { dueAt: retryAt },
             { where: { id: mail.id }, transaction },
           );
+        }
         return mail;
       }),
 

@@ -1,4 +1,4 @@
-// Rows travel as one JSON value. For 500 edits, bulkCreate took ten times as long.
+// Rows travel as one JSON value: a model instance for each would double the time of a large push.
 import { pick } from "@gloaming/modules/rules";
 import { STORED_KINDS } from "./models.js";
 import { pluck, runSql } from "./rows.js";
@@ -34,6 +34,7 @@ const givenRows = ({ tableName }) =>
 async function insert(db, { model, added }) {
   if (added.length === 0) return;
   if (model.name === "photo") {
+    // JSON cannot carry bytes.
     await model.bulkCreate(added, {
       returning: false,
       transaction: db.transaction,

@@ -7,9 +7,9 @@ function groupByKind(entries, toPass) {
   const changes = {};
   const tombstones = {};
   for (const [kind, id, record] of entries) {
-    if (record)
+    if (record) {
       (changes[kind] ??= []).push(kind === "pass" ? toPass(record) : record);
-    else (tombstones[kind] ??= []).push(id);
+    } else (tombstones[kind] ??= []).push(id);
   }
   return { changes, tombstones };
 }

@@ -1,9 +1,9 @@
 import { LIMITS, SYNC_FORMAT, timeSchema } from "@gloaming/modules/rules";
 import { Router } from "express";
 import { z } from "zod";
-import { SECOND } from "../durations.js";
 import { ApiError } from "../http/errors.js";
 import { jsonBody, parse } from "../http/input.js";
+import { longPoll } from "./longPoll.js";
 import { pull } from "./pull.js";
 import { push } from "./push.js";
 
@@ -27,48 +27,24 @@ const pushBody = z.object({
 });
 
 export function syncRoutes(services) {
-  const { store, stopping } = services;
-
-  /** Holds no database connection while it waits. */
   async function answerPull({ session, query }, response) {
-    const { wait, ...range } = parse(pullQuery, query);
-    const watch = store.wakeups.watch(session.userId);
-    let isWaiting = wait > 0;
-    function stopWaiting() {
-      isWaiting = false;
-      watch.wake();
-    }
-    const timer = setTimeout(stopWaiting, wait * SECOND);
-    response.once("close", stopWaiting);
-
-    try {
-      let page = await pull(services, session, range);
-      const mayWait = () => isWaiting && !stopping.aborted;
-      while (page.cursor === range.since && mayWait()) {
-        await watch.woken();
-        if (mayWait()) page = await pull(services, session, range);
-      }
-      if (stopping.aborted) response.set("Connection", "close");
-      response.json(page);
-    } finally {
-      clearTimeout(timer);
-      watch.stop();
-    }
+    const range = parse(pullQuery, query);
+    const page = await longPoll(services, session, range, response);
+    if (services.stopping.aborted) response.set("Connection", "close");
+    response.json(page);
   }
 
   async function answerPush({ session, body }, response) {
-    if (parse(anyFormat, body).format !== SYNC_FORMAT)
-      throw new ApiError("updateNeeded");
+    const { format } = parse(anyFormat, body);
+    if (format !== SYNC_FORMAT) throw new ApiError("updateNeeded");
+
     const { since, ...batch } = parse(pushBody, body);
     const results = await push(services, session, batch);
     if (since === undefined) return response.json({ results });
     response.json({ results, page: await pull(services, session, { since }) });
   }
 
-  return Router().get("/sync", answerPull).post(
-    "/sync",
-
-    jsonBody(LIMITS.pushBytes),
-    answerPush,
-  );
+  return Router()
+    .get("/sync", answerPull)
+    .post("/sync", jsonBody(LIMITS.pushBytes), answerPush);
 }

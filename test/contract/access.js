@@ -82,8 +82,9 @@ async function checkRow(people, scene, [allowed, requestFor]) {
       `${caller} got ${refusal?.status}`,
     );
     const isMember = MEMBERS.includes(caller);
-    if (!isMember)
+    if (!isMember) {
       assert.equal(refusal.current, null, `${caller} was shown the record`);
+    }
   }
   assert.deepEqual(await scene.owner.pullAfresh(), before);
 

@@ -7,6 +7,7 @@ import accounts from "./accounts.js";
 import claims from "./claims.js";
 import conflicts from "./conflicts.js";
 import feed from "./feed.js";
+import passes from "./passes.js";
 import photos from "./photos.js";
 import sharing from "./sharing.js";
 
@@ -14,7 +15,16 @@ const BACKENDS = {
   "the in-memory backend": startMemoryBackend,
   "the real server": startTestServer,
 };
-const TOPICS = { accounts, feed, conflicts, claims, sharing, photos, access };
+const TOPICS = {
+  accounts,
+  feed,
+  conflicts,
+  claims,
+  passes,
+  sharing,
+  photos,
+  access,
+};
 
 for (const [name, start] of Object.entries(BACKENDS)) {
   describe(name, () => {

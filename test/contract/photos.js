@@ -54,8 +54,9 @@ export default function photos(backend) {
       await greenPicture(5100, 5000).jpeg().toBuffer(),
       { json: true },
     ];
-    for (const body of unusable)
+    for (const body of unusable) {
       await expectError(upload(scene, body), 422, "notAnImage");
+    }
     await expectError(
       upload(scene, Buffer.alloc(LIMITS.photoBytes + 1)),
       413,

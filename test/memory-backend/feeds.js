@@ -5,8 +5,9 @@ export function createFeeds() {
   const feeds = new Map();
 
   function feedOf(userId) {
-    if (!feeds.has(userId))
+    if (!feeds.has(userId)) {
       feeds.set(userId, { seq: 0, pointers: new Map(), nonces: new Map() });
+    }
     return feeds.get(userId);
   }
 

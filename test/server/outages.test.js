@@ -84,8 +84,9 @@ test("pushes cut off by a lost database can be repeated, and each lands once", a
   );
   await Promise.race(pushes);
   toDatabase.unplug();
-  for (const { status } of await Promise.all(pushes))
+  for (const { status } of await Promise.all(pushes)) {
     assert.ok([200, 503].includes(status), `${status}`);
+  }
 
   toDatabase.plugIn();
   await expectAccepted(owner, ...sites);

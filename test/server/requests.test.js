@@ -225,8 +225,9 @@ test("password guesses are counted across processes, and a code still lets the o
   };
   const guess = (count) =>
     send(servers[count % 2], "POST", "/auth/signin", request);
-  for (let count = 0; count < 10; count++)
+  for (let count = 0; count < 10; count++) {
     assert.equal((await guess(count)).status, 401);
+  }
 
   const refusal = await guess(10);
   await expectError(refusal, 429, "tooManyRequests");
@@ -245,8 +246,9 @@ test("only the trusted proxy's word on a caller's address counts", async (t) => 
         headers: { "X-Forwarded-For": chain },
       })
     ).status;
-  for (let count = 0; count < 100; count++)
+  for (let count = 0; count < 100; count++) {
     await from(`198.51.100.${count}, 192.0.2.2`);
+  }
   assert.deepEqual(
     [await from("198.51.100.200, 192.0.2.2"), await from("192.0.2.3")],
     [429, 422],

@@ -1,8 +1,25 @@
+// Libraries that ship as ES modules or with JSX, which Jest must transform.
+const UNTRANSPILED = [
+  "@?react-native",
+  "@?expo",
+  "@react-navigation",
+  "standard-navigation",
+  "@shopify/flash-list",
+  "react-error-boundary",
+  "geodesy",
+  "p-limit",
+  "yocto-queue",
+];
+
 const project = (os) => ({
   displayName: os,
   preset: `jest-expo/${os}`,
-  roots: ["app", "native", "modules", "test/phone"],
+  modulePathIgnorePatterns: ["<rootDir>/(bench|dev/dist|dev/.data)/"],
   testMatch: ["<rootDir>/{app,native,test/phone}/**/*.test.{js,jsx}"],
+  transformIgnorePatterns: [
+    `/node_modules/(?!${UNTRANSPILED.join("|")})`,
+    "/node_modules/@react-native/babel-preset/",
+  ],
 });
 
 module.exports = {

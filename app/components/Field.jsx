@@ -22,7 +22,7 @@ export default function Field({
 
   return (
     <View style={[styles.field, style]}>
-      <Text variant="secondary">{label}</Text>
+      {Boolean(label) && <Text variant="secondary">{label}</Text>}
       <View
         style={[
           styles.box,

@@ -2,9 +2,12 @@ import styles from "./Pill.styles";
 import Text from "./Text";
 import Touchable from "./Touchable";
 
-export default function Pill({ label, selected = false, ...props }) {
+export default function Pill({ label, selected = false, style, ...props }) {
   return (
-    <Touchable style={[styles.pill, selected && styles.selected]} {...props}>
+    <Touchable
+      style={[styles.pill, selected && styles.selected, style]}
+      {...props}
+    >
       <Text
         variant="strong"
         tone={selected ? "accent" : "text"}

@@ -4,6 +4,7 @@ export const USUAL_CONDITIONS = {
   airplaneMode: false,
   bluetoothOn: true,
   joinedSsid: null,
+  boundToWifi: false,
   permissions: { bluetooth: "granted", location: "granted", photos: "granted" },
   gps: { lat: 52.09412, lng: 5.83127, accuracyM: 12 },
   hasMap: true,
@@ -19,8 +20,8 @@ export const withChanges = (conditions, changes) => ({
 });
 
 /** A camera's hotspot leads nowhere, so joining one is as good as flying. */
-export const hasInternet = ({ airplaneMode, joinedSsid }) =>
-  !airplaneMode && !joinedSsid;
+export const hasInternet = ({ airplaneMode, joinedSsid, boundToWifi }) =>
+  !airplaneMode && !joinedSsid && !boundToWifi;
 
 /** A simulated phone: its surroundings, and the conditions that stand-ins obey. */
 export function createPhone({ id = "1", conditions = {}, ...addresses } = {}) {

@@ -1,9 +1,9 @@
 const READABLE_VALUE_CHARS = 2 * 1024 * 1024;
-const DATABASE_CHARS = 6 * 1024 * 1024;
+const DATABASE_CHARS = 64 * 1024 * 1024;
 
 /**
  * AsyncStorage over a Map-like shelf, with Android's limits: the whole holds
- * 6 MB, and a value over 2 MB saves but cannot be read.
+ * the 64 MB that our build asks for, and a value over 2 MB saves but cannot be read.
  */
 export default function createStorage(shelf = new Map()) {
   let usedChars;

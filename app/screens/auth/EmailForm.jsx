@@ -1,0 +1,37 @@
+import { codeRequestForm } from "@gloaming/modules/rules";
+import Button from "../../components/Button";
+import Notice from "../../components/Notice";
+import Text from "../../components/Text";
+import useSchemaForm from "../../hooks/useSchemaForm";
+import EmailField from "./EmailField";
+
+export default function EmailForm({ accounts, email, onStep }) {
+  const form = useSchemaForm(codeRequestForm, { email });
+  const { errors, isSubmitting } = form.formState;
+  const submit = form.submit(async (values) => {
+    await accounts.requestCode(values);
+    onStep("code", values.email);
+  });
+
+  return (
+    <>
+      <Text tone="secondary">
+        We will email you 6 digits. This also works if you are new, or have
+        forgotten your password.
+      </Text>
+      <EmailField
+        control={form.control}
+        enterKeyHint="send"
+        onSubmitEditing={submit}
+      />
+      <Notice tone="danger" message={errors.root?.message} />
+      <Button label="Send code" busy={isSubmitting} onPress={submit} />
+      <Button
+        compact
+        variant="plain"
+        label="Use a password instead"
+        onPress={() => onStep("signIn", form.getValues("email"))}
+      />
+    </>
+  );
+}

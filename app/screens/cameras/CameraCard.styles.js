@@ -1,0 +1,23 @@
+import { StyleSheet } from "react-native";
+import { colors, radii, spacing } from "../../theme";
+
+export default StyleSheet.create({
+  card: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.gutter,
+    marginBottom: spacing.small,
+    padding: 12,
+    borderRadius: radii.card,
+    backgroundColor: colors.card,
+  },
+  picture: {
+    width: "26%",
+    maxWidth: 96,
+    aspectRatio: 1,
+    borderRadius: radii.thumbnail,
+  },
+  summary: { flex: 1, gap: spacing.tiny },
+  top: { flexDirection: "row", alignItems: "flex-start", gap: spacing.gap },
+  name: { flex: 1 },
+});

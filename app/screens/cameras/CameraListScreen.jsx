@@ -1,0 +1,88 @@
+import { useNavigation } from "@react-navigation/native";
+import { FlashList } from "@shopify/flash-list";
+import { RefreshControl, View } from "react-native";
+import Button from "../../components/Button";
+import IconButton from "../../components/IconButton";
+import RefusedEdits from "../../components/RefusedEdits";
+import Screen from "../../components/Screen";
+import SyncLine from "../../components/SyncLine";
+import useAction from "../../hooks/useAction";
+import useNow from "../../hooks/useNow";
+import useServices from "../../hooks/useServices";
+import { colors } from "../../theme";
+import CameraCard from "./CameraCard";
+import CameraFilters from "./CameraFilters";
+import styles from "./CameraListScreen.styles";
+import NoCameras from "./NoCameras";
+import useCameraFilter from "./useCameraFilter";
+
+const idOf = (camera) => camera.id;
+
+export default function CameraListScreen() {
+  const navigation = useNavigation();
+  const { cloud } = useServices();
+  const filter = useCameraFilter();
+  const refresh = useAction(() => cloud.syncNow());
+  const now = useNow();
+  const addCamera = () => navigation.navigate("AddCamera");
+
+  return (
+    <Screen
+      large
+      title="Cameras"
+      scroll={false}
+      right={
+        filter.total > 0 && (
+          <Button
+            compact
+            variant="outline"
+            icon="add"
+            label="Add camera"
+            onPress={addCamera}
+          />
+        )
+      }
+    >
+      <View style={styles.status}>
+        <View style={styles.syncLine}>
+          <SyncLine />
+        </View>
+        <IconButton
+          icon="refresh"
+          label="Refresh"
+          size={18}
+          tone="secondary"
+          disabled={refresh.busy}
+          onPress={refresh.run}
+        />
+      </View>
+      <View style={styles.list}>
+        <FlashList
+          data={filter.cameras}
+          keyExtractor={idOf}
+          renderItem={({ item }) => <CameraCard camera={item} now={now} />}
+          maintainVisibleContentPosition={{ disabled: true }}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          contentContainerStyle={styles.cards}
+          refreshControl={
+            <RefreshControl
+              refreshing={refresh.busy}
+              onRefresh={refresh.run}
+              tintColor={colors.accent}
+              colors={[colors.accent]}
+              progressBackgroundColor={colors.raised}
+            />
+          }
+          ListHeaderComponent={
+            <View style={styles.header}>
+              <RefusedEdits homeless />
+              <CameraFilters filter={filter} />
+            </View>
+          }
+          ListEmptyComponent={<NoCameras filter={filter} onAdd={addCamera} />}
+        />
+      </View>
+    </Screen>
+  );
+}

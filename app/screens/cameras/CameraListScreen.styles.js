@@ -1,0 +1,16 @@
+import { StyleSheet } from "react-native";
+import { contentColumn, spacing } from "../../theme";
+
+export default StyleSheet.create({
+  status: {
+    ...contentColumn,
+    flexDirection: "row",
+    alignItems: "center",
+    paddingLeft: spacing.gutter,
+    paddingRight: spacing.tiny,
+  },
+  syncLine: { flex: 1 },
+  list: { ...contentColumn, flex: 1 },
+  cards: { paddingHorizontal: spacing.gutter },
+  header: { gap: spacing.small, paddingBottom: spacing.small },
+});

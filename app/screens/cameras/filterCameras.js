@@ -1,0 +1,18 @@
+const ACCENTS = /[\u0300-\u036f]/g;
+
+const fold = (text) =>
+  text.normalize("NFKD").replace(ACCENTS, "").toLowerCase();
+
+/** The cameras on a site whose name, site or serial holds every word searched for. */
+export function filterCameras(cameras, { siteId, search }) {
+  const onSite = siteId
+    ? cameras.filter((camera) => camera.siteId === siteId)
+    : cameras;
+  const words = fold(search).split(/\s+/).filter(Boolean);
+  if (words.length === 0) return onSite;
+
+  return onSite.filter(({ name, siteName, serial }) => {
+    const text = fold([name, siteName, serial].join(" "));
+    return words.every((word) => text.includes(word));
+  });
+}

@@ -1,0 +1,11 @@
+import { join } from "node:path";
+import { ROOT, runExpo } from "../../../dev/expoCli.js";
+
+export const WEB_BUILD = join(ROOT, "dev/dist");
+
+/** Exports the dev entry for the browser, as a release would be bundled. */
+export default async function buildForBrowser() {
+  await runExpo(["export", "-p", "web", "--output-dir", "dist", "dev"]);
+}
+
+if (process.argv[1] === import.meta.filename) await buildForBrowser();

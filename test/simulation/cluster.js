@@ -1,22 +1,15 @@
 import pg from "pg";
-import { startMailInbox } from "../../dev/mailInbox.js";
-import { serverEnv } from "../../dev/serverEnv.js";
-import { createTestDatabase } from "../support/database.js";
-import { spawnServer } from "../support/server.js";
+import { spawnServer, startServerNeeds } from "../support/server.js";
 import { flagsToRunWithout } from "./sabotage.js";
 
 /** Two real server processes on one database, `without` one of their guards if it is named. */
 export async function startCluster({ without } = {}) {
-  const database = await createTestDatabase();
-  const inbox = await startMailInbox();
-  const env = {
-    ...serverEnv({ databaseUrl: database.url, smtpUrl: inbox.url }),
-    RATE_LIMIT_FACTOR: "100000",
-  };
+  const needs = await startServerNeeds();
+  const env = { ...needs.env, RATE_LIMIT_FACTOR: "100000" };
   const execArgv = without ? flagsToRunWithout(without) : [];
   const spawn = () => spawnServer(env, { execArgv });
   const servers = await Promise.all([spawn(), spawn()]);
-  const pool = new pg.Pool({ connectionString: database.url, max: 2 });
+  const pool = new pg.Pool({ connectionString: needs.databaseUrl, max: 2 });
   let replacing = null;
 
   async function replaceSecond() {
@@ -27,7 +20,7 @@ export async function startCluster({ without } = {}) {
 
   return {
     /** The first server is never killed, so accounts are made and checked there. */
-    backend: { url: servers[0].url, inbox },
+    backend: { url: servers[0].url, inbox: needs.inbox },
     urls: () => servers.map(({ url }) => url),
     query: async (sql, values) => (await pool.query(sql, values)).rows,
 
@@ -42,7 +35,7 @@ export async function startCluster({ without } = {}) {
       await replacing;
       await pool.end();
       await Promise.all(servers.map((server) => server.kill()));
-      await Promise.all([inbox.close(), database.drop()]);
+      await needs.close();
     },
   };
 }

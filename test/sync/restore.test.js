@@ -11,6 +11,7 @@ import { signInAgain } from "../support/accounts.js";
 import { createTestDatabase } from "../support/database.js";
 import { edit } from "../support/edits.js";
 import { until } from "../support/phones.js";
+import { sql } from "../support/sql.js";
 import {
   goOffline,
   goOnline,
@@ -118,12 +119,11 @@ test("an expired cursor starts afresh, keeps the queue and sends nothing again",
   await phone.cloud.addSite("Garden");
   await client.push(edit("camera.remove", cameraId));
   // What months of pruning would leave: no trace of the camera, nor of its removal.
-  await run("psql", [
-    backend.databaseUrl,
-    "--command",
+  await sql(
+    backend,
     `UPDATE heads SET floor = seq; DELETE FROM feed WHERE gone;
      DELETE FROM cameras WHERE "deletedAt" IS NOT NULL`,
-  ]);
+  );
 
   await goOnline(phone);
 

@@ -6,6 +6,8 @@ import { apiUrl, device } from "./build";
 import connectivity from "./connectivity";
 import crypto from "./crypto";
 import keepAwake from "./keepAwake";
+import location from "./location";
+import map from "./map";
 import secrets from "./secrets";
 import TimePicker from "./TimePicker";
 import WebView from "./WebView";
@@ -20,6 +22,8 @@ export default {
   device,
   fetch,
   keepAwake,
+  location,
+  map,
   secrets,
   storage: AsyncStorage,
   systemSettings: { open: openSettings },

@@ -1,4 +1,6 @@
 import { commonStandIns } from "./common.js";
+import createLocation from "./location.js";
+import createMap from "./map.js";
 import createSecrets from "./secrets.js";
 import createStorage from "./storage.js";
 import TimePicker from "./TimePicker.jsx";
@@ -19,6 +21,8 @@ const browserShelf = (prefix) => ({
 export function browserStandIns(phone) {
   return {
     ...commonStandIns(phone),
+    location: createLocation(phone),
+    map: createMap(phone),
     secrets: createSecrets(browserShelf(`${phone.id}/secrets/`)),
     storage: createStorage(browserShelf(`${phone.id}/storage/`)),
     TimePicker,

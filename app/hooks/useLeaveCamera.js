@@ -1,0 +1,29 @@
+import useCamera from "./useCamera";
+import useConfirm from "./useConfirm";
+import useServices from "./useServices";
+import useToast from "./useToast";
+
+export default function useLeaveCamera(cameraId) {
+  const { cloud } = useServices();
+  const camera = useCamera(cameraId);
+  const confirm = useConfirm();
+  const toast = useToast();
+
+  return async function leave() {
+    const isSure = await confirm({
+      title: `Leave ${camera.name}?`,
+      message:
+        "It will go from all your phones until its owner invites you again. Files that you saved stay.",
+      confirmLabel: "Leave",
+      destructive: true,
+    });
+    if (!isSure) return;
+
+    try {
+      await cloud.removeMember(cameraId, cloud.userId);
+      toast(`You left ${camera.name}`);
+    } catch (error) {
+      toast(error.message);
+    }
+  };
+}

@@ -24,6 +24,7 @@ module.exports = {
   scheme: "gloaming",
   version,
   platforms: ["ios", "android"],
+  orientation: "default",
   userInterfaceStyle: "dark",
   backgroundColor: GROUND,
   icon: "./assets/icon.png",

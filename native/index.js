@@ -5,10 +5,13 @@ import bluetooth from "./bluetooth";
 import { apiUrl, device } from "./build";
 import connectivity from "./connectivity";
 import crypto from "./crypto";
+import files from "./files";
+import gallery from "./gallery";
 import keepAwake from "./keepAwake";
 import location from "./location";
 import map from "./map";
 import secrets from "./secrets";
+import shareSheet from "./shareSheet";
 import TimePicker from "./TimePicker";
 import WebView from "./WebView";
 import wifi from "./wifi";
@@ -21,10 +24,13 @@ export default {
   crypto,
   device,
   fetch,
+  files,
+  gallery,
   keepAwake,
   location,
   map,
   secrets,
+  shareSheet,
   storage: AsyncStorage,
   systemSettings: { open: openSettings },
   TimePicker,

@@ -1,7 +1,11 @@
 import { commonStandIns } from "./common.js";
+import createBrowserDisk from "./disks/browserDisk.js";
+import createFiles from "./files.js";
+import createGallery, { workbenchAlbum } from "./gallery.js";
 import createLocation from "./location.js";
 import createMap from "./map.js";
 import createSecrets from "./secrets.js";
+import createShareSheet from "./shareSheet.js";
 import createStorage from "./storage.js";
 import TimePicker from "./TimePicker.jsx";
 import WebView from "./WebView.jsx";
@@ -19,11 +23,15 @@ const browserShelf = (prefix) => ({
 
 /** The platform that the dev entry hands to the app. */
 export function browserStandIns(phone) {
+  const files = createFiles(phone, createBrowserDisk(`${phone.id}/files`));
   return {
     ...commonStandIns(phone),
+    files,
+    gallery: createGallery(phone, files, workbenchAlbum(phone, files)),
     location: createLocation(phone),
     map: createMap(phone),
     secrets: createSecrets(browserShelf(`${phone.id}/secrets/`)),
+    shareSheet: createShareSheet(phone, files),
     storage: createStorage(browserShelf(`${phone.id}/storage/`)),
     TimePicker,
     WebView,

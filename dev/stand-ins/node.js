@@ -1,4 +1,6 @@
 import { commonStandIns } from "./common.js";
+import createMemoryDisk from "./disks/memoryDisk.js";
+import createFiles from "./files.js";
 import createSecrets from "./secrets.js";
 import createStorage from "./storage.js";
 
@@ -6,6 +8,7 @@ import createStorage from "./storage.js";
 export function nodeStandIns(phone) {
   return {
     ...commonStandIns(phone),
+    files: createFiles(phone, createMemoryDisk()),
     secrets: createSecrets(),
     storage: createStorage(),
   };

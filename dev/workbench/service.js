@@ -2,6 +2,7 @@ import { join } from "node:path";
 import cors from "cors";
 import express from "express";
 import { listenOnLoopback, LOOPBACK_ORIGIN } from "../listen.js";
+import { galleryRoutes } from "./galleryRoutes.js";
 import { createPhones } from "./phones.js";
 
 /** Serves the workbench page, and lets it and the browser phones reach the simulated world. */
@@ -11,6 +12,7 @@ export async function startWorkbench({ port, config, inbox, farm, dataDir }) {
 
   app.use(cors({ origin: LOOPBACK_ORIGIN, maxAge: 600 }), express.json());
   app.use(express.static(join(import.meta.dirname, "page")));
+  app.use("/gallery", galleryRoutes(dataDir));
   app.get("/config", (request, response) => response.json(config));
   app.get("/mail", (request, response) => response.json(inbox.messages));
   app.get("/phones/:id", ({ params }, response) =>

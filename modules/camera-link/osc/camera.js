@@ -1,3 +1,4 @@
+import { createFiles } from "./files.js";
 import { createSettings } from "./settings.js";
 import { createStream } from "./stream.js";
 
@@ -5,6 +6,7 @@ import { createStream } from "./stream.js";
 export function createOscCamera(wire) {
   return {
     serial: wire.serial,
+    files: createFiles(wire),
     settings: createSettings(wire),
     stream: createStream(wire),
   };

@@ -1,8 +1,9 @@
 import { z } from "zod";
 import { failure } from "../failures.js";
 
-const count = z.int().nonnegative();
+export const count = z.int().nonnegative();
 const label = z.string().min(1).max(64);
+export const storageId = label.regex(/^[a-z0-9]+$/i);
 
 const refusalBody = z.object({
   error: z.object({
@@ -56,7 +57,7 @@ export const stateReply = z.object({
     _captureStatus: z.string(),
     _recordingStartMs: z.number().nullable(),
     _cameraError: z.array(z.string()),
-    _storageID: label.regex(/^[a-z0-9]+$/i).nullable(),
+    _storageID: storageId.nullable(),
     _totalBytes: count,
     _usedBytes: count,
     _fileCount: count,

@@ -1,0 +1,151 @@
+import { withDeadline } from "../../transport/index.js";
+import { failure } from "../failures.js";
+import { readBlockBody, readPictureBody } from "./fileBodies.js";
+import {
+  deleteResults,
+  idResults,
+  pageResults,
+  playbackResults,
+} from "./fileReplies.js";
+
+const PAGE_ENTRIES = 200;
+const MAX_DELETED_AT_ONCE = 128;
+const IDLE_LIMIT_MS = 10_000;
+
+/** Those of the rising `ids` that lie in none of the rising, inclusive `ranges`. */
+function outside(ranges, ids) {
+  let place = 0;
+  return ids.filter((id) => {
+    while (place < ranges.length && ranges[place][1] < id) place += 1;
+    return place === ranges.length || id < ranges[place][0];
+  });
+}
+
+/** The connected camera's card. A file is named by its `storageId` and `id`. */
+export function createFiles(wire) {
+  const pathOf = ({ storageId, id }) =>
+    `/files/${wire.serial}/${storageId}/${id}`;
+
+  const overWifi = (name, parameters, options) =>
+    wire.command(name, parameters, { ...options, wifiOnly: true });
+
+  /** One page of the files between two ids, newest first. `matching` counts them all. */
+  function list({ afterId = 0, beforeId, limit = PAGE_ENTRIES }, options) {
+    const parameters = {
+      fileType: "all",
+      entryCount: limit,
+      maxThumbSize: 0,
+      _afterId: afterId,
+      _beforeId: beforeId,
+    };
+    const schema = pageResults(afterId, beforeId);
+    return overWifi("camera.listFiles", parameters, { ...options, schema });
+  }
+
+  /** Those of `ids` that are no longer on the card. */
+  async function findGone(storageId, ids, options) {
+    const rising = [...ids].sort((a, b) => a - b);
+    const ranges = [];
+
+    for (let more = rising.length > 0; more;) {
+      const afterId = ranges.at(-1)?.[1] ?? rising[0] - 1;
+      const results = await overWifi(
+        "camera._listFileIds",
+        { afterId },
+        { ...options, schema: idResults(afterId) },
+      );
+      if (results._storageID !== storageId) throw failure("wrongCard");
+      ranges.push(...results.ranges);
+      more = results.more;
+    }
+    return outside(ranges, rising);
+  }
+
+  async function removeAllOrNone(files) {
+    const { fileUrls } = await overWifi(
+      "camera.delete",
+      { fileUrls: files.map(pathOf) },
+      { once: true, schema: deleteResults },
+    );
+    return files.filter((file) =>
+      fileUrls.some((url) => `${url}/`.includes(`${pathOf(file)}/`)),
+    );
+  }
+
+  /** Deletes files of one card, and resolves with those that the camera kept. */
+  async function remove(files) {
+    if (files.length === 0) return [];
+    try {
+      return await removeAllOrNone(files);
+    } catch (error) {
+      if (error.code !== "invalidParameterValue") throw error;
+
+      // One file that has gone already makes the camera refuse them all.
+      const ids = files.map(({ id }) => id);
+      const gone = await findGone(files[0].storageId, ids);
+      if (gone.length === 0) throw error;
+      return remove(files.filter(({ id }) => !gone.includes(id)));
+    }
+  }
+
+  function readBlock(file, { start, length }, { onBytes, ...options }) {
+    const block = { start, length, sizeBytes: file.sizeBytes };
+    const headers = { Range: `bytes=${start}-${start + length - 1}` };
+
+    return wire.request(
+      pathOf(file),
+      { ...options, headers, timeoutMs: IDLE_LIMIT_MS },
+      (response, { extend }) =>
+        readBlockBody(response, block, (byteCount) => {
+          extend();
+          onBytes(byteCount);
+        }),
+    );
+  }
+
+  /** Lends a connection to `download`, which must call `extend` while bytes arrive. */
+  function readWhole(file, { priority, signal }, download) {
+    const start = (deadline) =>
+      download({
+        ...deadline,
+        url: wire.urlFor(pathOf(file)),
+        headers: wire.headers(),
+      });
+    const inTurn = (turn) =>
+      withDeadline(IDLE_LIMIT_MS, start, { signal: turn });
+    return wire.schedule(priority, inTurn, signal);
+  }
+
+  /** `size` is "thumb" or "preview". */
+  const readPicture = (file, size, { signal }) =>
+    wire.request(
+      `${pathOf(file)}?type=${size}`,
+      { signal, timeoutMs: IDLE_LIMIT_MS },
+      readPictureBody,
+    );
+
+  async function playbackUrl(file, { signal }) {
+    const { url } = await overWifi(
+      "camera._getPlaybackUrl",
+      { fileUrl: pathOf(file) },
+      { signal, schema: playbackResults },
+    );
+    return wire.urlFor(url);
+  }
+
+  const format = (storageId) =>
+    wire.command("camera._format", { _storageID: storageId }, { once: true });
+
+  return {
+    list,
+    findGone,
+    remove,
+    readBlock,
+    readWhole,
+    readPicture,
+    playbackUrl,
+    format,
+    maxRemoved: MAX_DELETED_AT_ONCE,
+    connections: () => wire.maxConnections,
+  };
+}

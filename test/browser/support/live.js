@@ -15,6 +15,13 @@ export async function expectVideoPlaying(page) {
   await expect.poll(async () => (await pixels()) !== before).toBe(true);
 }
 
+/** From a camera's dashboard, with no WiFi link yet. */
+export async function openLiveView(page) {
+  await page.getByRole("button", { name: "Live view" }).click();
+  await page.getByRole("button", { name: "Connect WiFi" }).click();
+  await expectVideoPlaying(page);
+}
+
 /** Touches the middle of an element. `fingersAt(step)` gives each finger's offset from there. */
 async function moveFingers(page, locator, fingersAt) {
   const { x, y, width, height } = await locator.boundingBox();

@@ -1,0 +1,22 @@
+import { StyleSheet } from "react-native";
+import { colors, spacing } from "../../theme";
+
+export default StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.ground },
+  // Touches must reach the zoom gestures, not the web view.
+  picture: { flex: 1, pointerEvents: "none" },
+  stale: { opacity: 0.25 },
+  controls: { position: "absolute", pointerEvents: "box-none" },
+  sideways: { flexDirection: "row" },
+  overPicture: {
+    flex: 1,
+    justifyContent: "space-between",
+    pointerEvents: "box-none",
+  },
+  hint: { padding: spacing.gutter, textAlign: "center", pointerEvents: "none" },
+  captureBar: {
+    justifyContent: "center",
+    padding: spacing.small,
+    backgroundColor: colors.scrim,
+  },
+});

@@ -1,0 +1,9 @@
+import PillRow from "../../components/PillRow";
+
+export default function PillControl({ setting, choices, ...props }) {
+  const options = choices.map((value) => ({
+    value,
+    label: setting.describe(value),
+  }));
+  return <PillRow wrap label={setting.label} options={options} {...props} />;
+}

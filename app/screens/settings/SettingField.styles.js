@@ -1,0 +1,19 @@
+import { StyleSheet } from "react-native";
+import { colors, spacing } from "../../theme";
+
+export default StyleSheet.create({
+  field: { gap: spacing.small, padding: spacing.gutter },
+  divided: {
+    borderTopColor: colors.line,
+    borderTopWidth: StyleSheet.hairlineWidth,
+  },
+  inTrouble: { backgroundColor: colors.dangerWash },
+  words: { gap: 2 },
+  heading: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-between",
+    columnGap: spacing.small,
+  },
+  verdicts: { flexDirection: "row", flexWrap: "wrap", gap: spacing.gap },
+});

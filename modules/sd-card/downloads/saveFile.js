@@ -1,0 +1,44 @@
+import { ignore, isLinkFault } from "../../camera-link/index.js";
+import { failure, inPlainWords } from "../failures.js";
+import { requireRoom } from "../storage/room.js";
+import { createFetcher } from "../transfer/fetcher.js";
+
+/** Takes one job from the card to the gallery or app storage, and resolves with which. */
+export function createFileSaver(parts) {
+  const { files, link, slot, saved, caches } = parts;
+  const fetchInto = createFetcher(parts, "bulk");
+
+  // A picture that was opened in full has been fetched and checked already.
+  async function copyFromCache(part, file) {
+    const cached = await caches.originals.find(file.key);
+    if (!cached) return false;
+    await files.copy(cached.path, part.path);
+    await part.checkSize();
+    return true;
+  }
+
+  async function save({ job, part, camera, signal, onProgress, onAdvance }) {
+    const { file, earlierSave } = job;
+    const remote = slot.overWifi(slot.current().cameraId);
+    await saved.loadCard(file.storageId);
+
+    // The app was killed after saving this file and before ticking it off.
+    const savedAt = saved.savedAtOf(file);
+    if (savedAt && savedAt !== earlierSave) return saved.placeOf(file);
+
+    const isCopied = await copyFromCache(part, file).catch(ignore);
+    if (!isCopied)
+      await fetchInto(part, file, { remote, signal, onProgress, onAdvance });
+    return saved.keep(part, file, camera);
+  }
+
+  /** A full phone or a swapped card can look like any other fault, and is not the file's. */
+  async function explain(error, { job, signal }) {
+    if (signal.aborted) throw error;
+    await requireRoom(files, job.file.sizeBytes);
+    await link.refreshStatus().catch(ignore);
+    throw isLinkFault(error) ? failure("unreadable") : inPlainWords(error);
+  }
+
+  return (task) => save(task).catch((error) => explain(error, task));
+}

@@ -1,0 +1,2 @@
+export { createSdCard } from "./sdCard.js";
+export * from "./timeline/index.js";

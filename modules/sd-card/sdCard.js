@@ -1,0 +1,131 @@
+import { memoize } from "es-toolkit/function";
+import { mapValues, pick } from "es-toolkit/object";
+import { ignore } from "../camera-link/index.js";
+import { createDownloads } from "./downloads/downloads.js";
+import { plainly } from "./failures.js";
+import { createBrowser } from "./listing/browser.js";
+import { createIndexes } from "./listing/indexes.js";
+import { createSummaries } from "./listing/summaries.js";
+import { createManager } from "./manage/manager.js";
+import { createCaches } from "./pictures/caches.js";
+import { createOriginals } from "./pictures/originals.js";
+import { createPictures } from "./pictures/pictures.js";
+import { createSaved } from "./saved/saved.js";
+import { createSlot } from "./slot.js";
+import { closable } from "./storage/closable.js";
+
+/** Each part is handed those made before it. */
+function assemble({ platform, link, cloud }) {
+  const cameraOf = (id) => cloud.select.camera(cloud.store.getState(), id);
+  const parts = {
+    ...pick(platform, ["crypto", "gallery", "shareSheet"]),
+    files: closable(platform.files),
+    folders: {
+      documents: `documents/${cloud.userId}/sd-card`,
+      cache: `cache/${cloud.userId}/sd-card`,
+    },
+    link,
+    slot: createSlot(link),
+    cameraOf,
+    cameraNameOf: (id) => cameraOf(id)?.name ?? "Camera",
+  };
+  parts.indexes = createIndexes(parts);
+  parts.summaries = createSummaries(parts);
+  parts.caches = createCaches(parts);
+  parts.saved = createSaved(parts);
+  parts.downloads = createDownloads(parts);
+  return parts;
+}
+
+function createCard(cameraId, parts) {
+  const browser = createBrowser(cameraId, parts);
+  return {
+    ...pick(browser, ["store", "open", "refresh", "markSeen"]),
+    ...mapValues(createManager(cameraId, browser, parts), plainly),
+  };
+}
+
+/** One account's view of its cameras' cards, and the copies that it has made of their files. */
+export function createSdCard(services) {
+  const { platform, link, cloud } = services;
+  const parts = assemble(services);
+  const { slot, indexes, summaries, caches, saved, downloads } = parts;
+  const pictures = createPictures(parts, caches.pictures);
+  let subscriptions = [];
+
+  function onSlotChange() {
+    summaries.update().catch(ignore);
+    downloads.update();
+  }
+
+  function onLinkChange(state, previous) {
+    if (state.cameraId !== previous.cameraId) saved.endConnection();
+  }
+
+  // Saved files and their marks stay: they are the user's, and the card may turn up elsewhere.
+  const forgetCamera = (cameraId) =>
+    Promise.all([
+      downloads.dismiss(cameraId),
+      summaries.forgetCamera(cameraId),
+      caches.forgetCamera(cameraId),
+    ]);
+
+  /** Never rejects: whatever could not be read is tried again when it is needed. */
+  async function start() {
+    subscriptions = [
+      slot.watch(onSlotChange),
+      link.store.subscribe(onLinkChange),
+      cloud.onCameraGone(forgetCamera),
+    ];
+    await Promise.allSettled([
+      summaries.update(),
+      saved.load(),
+      downloads.start(),
+      caches.trim(),
+    ]);
+  }
+
+  async function stop() {
+    subscriptions.forEach((unsubscribe) => unsubscribe());
+    await Promise.allSettled([
+      downloads.stop(),
+      summaries.flush(),
+      indexes.flush(),
+      caches.flush(),
+    ]);
+    await parts.files.close();
+  }
+
+  async function erase() {
+    await stop();
+    for (const folder of Object.values(parts.folders)) {
+      await platform.files.removeFolder(folder);
+    }
+  }
+
+  return {
+    start,
+    stop,
+    erase,
+    card: memoize((cameraId) => createCard(cameraId, parts)),
+    summaries: pick(summaries, ["store"]),
+    ...mapValues(createOriginals(parts, caches.originals), plainly),
+    pictures: {
+      store: caches.store,
+      peek: pictures.peek,
+      load: plainly(pictures.load),
+      clear: plainly(caches.clear),
+    },
+    saved: {
+      ...pick(saved, ["store", "placeOf", "uriOf"]),
+      moveToGallery: plainly(saved.moveToGallery),
+      remove: plainly(saved.remove),
+    },
+    downloads: {
+      ...pick(downloads, ["store", "stateOf", "progressOf", "pause", "resume"]),
+      ...pick(downloads, ["cancel", "retryFailed", "dismiss"]),
+      plan: plainly(downloads.plan),
+      add: plainly(downloads.add),
+    },
+  };
+}

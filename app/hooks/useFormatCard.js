@@ -11,14 +11,15 @@ export default function useFormatCard(cameraId) {
   const toast = useToast();
 
   return useAction(async () => {
+    const loss = await card.describeLoss();
     const isConfirmed = await confirm({
       title: "Format the SD card?",
-      message: describeLoss(await card.describeLoss()),
+      message: describeLoss(loss),
       confirmLabel: "Format",
       destructive: true,
     });
     if (!isConfirmed) return;
-    await card.format();
+    await card.format(loss);
     toast("SD card formatted");
   });
 }

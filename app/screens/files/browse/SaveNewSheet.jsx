@@ -1,0 +1,95 @@
+import { useState } from "react";
+import { View } from "react-native";
+import Button from "../../../components/Button";
+import Notice from "../../../components/Notice";
+import Row from "../../../components/Row";
+import Section from "../../../components/Section";
+import Sheet from "../../../components/Sheet";
+import Spinner from "../../../components/Spinner";
+import useAction from "../../../hooks/useAction";
+import useServices from "../../../hooks/useServices";
+import { describeAmount, describeWait } from "../../../utils/fileWords";
+import { countOf, formatBytes } from "../../../utils/format";
+import useSaveFiles from "../actions/useSaveFiles";
+import Tick from "../Tick";
+import useLoaded from "../useLoaded";
+
+/** Everything not saved, and beside it just the new files, if that is a different choice. */
+async function planChoices(downloads, cameraId, unsaved, newAfterId) {
+  const all = await downloads.plan(cameraId, unsaved);
+  const choices = [{ ...all, label: "Everything not saved yet" }];
+  const fresh = all.files.filter((file) => file.id > newAfterId);
+  if (fresh.length > 0 && fresh.length < all.files.length) {
+    const plan = await downloads.plan(cameraId, fresh);
+    choices.push({ ...plan, label: "Only new since your last look" });
+  }
+  return choices;
+}
+
+function Choices({ cameraId, choices, onClose }) {
+  const [position, setPosition] = useState(0);
+  const chosen = choices[position] ?? choices[0];
+  const saveFiles = useSaveFiles(cameraId);
+  const saving = useAction(async () => {
+    await saveFiles(chosen.files);
+    onClose();
+  });
+
+  if (chosen.files.length === 0) {
+    return <Notice message="Everything is saved or already on its way." />;
+  }
+  const noRoom = `This phone has only ${formatBytes(chosen.freeBytes)} free. Make some room, or select fewer files.`;
+
+  return (
+    <>
+      <Section>
+        <View role="radiogroup" aria-label="What to save">
+          {choices.map((choice, index) => (
+            <Row
+              key={choice.label}
+              role="radio"
+              aria-checked={choice === chosen}
+              label={choice.label}
+              detail={`${describeAmount(choice.files.length, choice.bytes)} · ${describeWait(choice.seconds)}`}
+              right={<Tick checked={choice === chosen} />}
+              onPress={() => setPosition(index)}
+            />
+          ))}
+        </View>
+      </Section>
+      <Notice
+        tone="danger"
+        message={chosen.fits ? saving.error?.message : noRoom}
+      />
+      <Button
+        label={`Save ${countOf(chosen.files.length, "file")}`}
+        busy={saving.busy}
+        disabled={!chosen.fits}
+        onPress={saving.run}
+      />
+    </>
+  );
+}
+
+/** Says how much there is to save and how long it will take, before anything starts. */
+export default function SaveNewSheet({ cameraId, index, unsaved, onClose }) {
+  const { downloads } = useServices().sdCard;
+  const { newAfterId, complete } = index;
+  const { value: choices, error } = useLoaded(
+    () => planChoices(downloads, cameraId, unsaved, newAfterId),
+    unsaved,
+  );
+
+  return (
+    <Sheet visible title="Save to this phone" onClose={onClose}>
+      {!complete && (
+        <Notice message="The card has not been read to its end yet, so its oldest files are not counted." />
+      )}
+      <Notice tone="danger" message={error?.message} />
+      {!choices && !error && <Spinner />}
+      {choices && (
+        <Choices cameraId={cameraId} choices={choices} onClose={onClose} />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,61 @@
+import { select } from "@gloaming/modules/sd-card";
+import { useEffect, useEffectEvent, useState } from "react";
+import { Gesture } from "react-native-gesture-handler";
+import { clamp } from "react-native-reanimated";
+import { tick } from "../../../utils/haptics";
+
+export const LONG_PRESS_MS = 350;
+const EDGE_POINTS = 56;
+const CREEP = { everyMs: 16, maxPoints: 16 };
+
+/** From -1 at the top edge to 1 at the bottom edge, and 0 well away from both. */
+function edgePull(y, viewHeight) {
+  const intoEdge = y - clamp(y, EDGE_POINTS, viewHeight - EDGE_POINTS);
+  return clamp(intoEdge / EDGE_POINTS, -1, 1);
+}
+
+/** Hold a tile, then drag over others to select them. Near an edge the grid scrolls on. */
+export default function useDragSelect({ layout, metrics, scroll, selection }) {
+  const [drag, setDrag] = useState(null);
+
+  function tileUnder({ x, y }) {
+    if (layout.height === 0) return null;
+    const yInDays = y + scroll.getOffset() - scroll.headerHeight;
+    return layout.tileIndexAt(metrics.columnAt(x), yInDays);
+  }
+
+  function reach(finger, from) {
+    const tile = tileUnder(finger) ?? from.tile;
+    if (tile !== from.tile) {
+      const files = layout.filesBetween(from.anchor, tile);
+      selection.replace(select(from.keysBefore, files));
+      tick();
+    }
+    setDrag({ ...from, tile, finger });
+  }
+
+  function start(finger) {
+    const anchor = tileUnder(finger);
+    if (anchor !== null) reach(finger, { anchor, keysBefore: selection.keys });
+  }
+
+  const hasLeftAnchor = drag !== null && drag.tile !== drag.anchor;
+  const pull = hasLeftAnchor ? edgePull(drag.finger.y, scroll.viewHeight) : 0;
+  const isCreeping = pull !== 0;
+  const creep = useEffectEvent(() => {
+    scroll.scrollTo(scroll.getOffset() + pull * CREEP.maxPoints);
+    reach(drag.finger, drag);
+  });
+  useEffect(() => {
+    if (!isCreeping) return;
+    const timer = setInterval(() => creep(), CREEP.everyMs);
+    return () => clearInterval(timer);
+  }, [isCreeping]);
+
+  return Gesture.Pan()
+    .runOnJS(true)
+    .activateAfterLongPress(LONG_PRESS_MS)
+    .onStart(start)
+    .onUpdate((finger) => drag && reach(finger, drag))
+    .onFinalize(() => setDrag(null));
+}

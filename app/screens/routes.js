@@ -1,6 +1,20 @@
+import account from "./account/routes";
 import cameras from "./cameras/routes";
 import files from "./files/routes";
+import invitations from "./invitations/routes";
 import pairing from "./pairing/routes";
+import placement from "./placement/routes";
+import sharing from "./sharing/routes";
+import sites from "./sites/routes";
 
 /** Every screen behind sign-in. Those with a `tabIcon` are the tabs, in this order. */
-export default [...cameras, ...pairing, ...files];
+export default [
+  ...cameras,
+  ...sites,
+  ...invitations,
+  ...account,
+  ...pairing,
+  ...files,
+  ...placement,
+  ...sharing,
+];

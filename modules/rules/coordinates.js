@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { readingsOf } from "./angles.js";
+import { notesSchema } from "./inputs.js";
 
 const LONGEST_TEXT = 100;
 const SHOWN_DECIMALS = 5;
@@ -18,6 +19,8 @@ const LONGITUDE = {
   negative: "W",
   example: "-0.1276",
 };
+
+const BLANK = {};
 
 class Unreadable extends Error {}
 
@@ -55,7 +58,7 @@ function positionOf([first, second]) {
 
 /** What one field holds: `{degrees}`, a whole `{position}`, or nothing. */
 function readField(axis, text) {
-  if (text.trim() === "") return {};
+  if (text.trim() === "") return BLANK;
 
   const readings = text.length > LONGEST_TEXT ? [] : readingsOf(text);
   if (readings.length === 0) {
@@ -104,16 +107,26 @@ function agreedDegrees(axis, key, fields, context) {
   return values[0];
 }
 
+const typedFields = z.object({
+  latitude: fieldSchema(LATITUDE),
+  longitude: fieldSchema(LONGITUDE),
+});
+
+const typedPosition = (fields, context) => ({
+  lat: agreedDegrees(LATITUDE, "lat", fields, context),
+  lng: agreedDegrees(LONGITUDE, "lng", fields, context),
+});
+
 /** Typed `{latitude, longitude}` to `{lat, lng}`. Either field may hold both. */
-export const coordinatesForm = z
-  .object({
-    latitude: fieldSchema(LATITUDE),
-    longitude: fieldSchema(LONGITUDE),
-  })
-  .transform((fields, context) => ({
-    lat: agreedDegrees(LATITUDE, "lat", fields, context),
-    lng: agreedDegrees(LONGITUDE, "lng", fields, context),
-  }));
+export const coordinatesForm = typedFields.transform(typedPosition);
+
+/** Notes and a position: the typed one or, with both fields blank, the `pin`. */
+export const placementForm = (pin) =>
+  typedFields.extend({ notes: notesSchema }).transform((fields, context) => {
+    const isBlank = fields.latitude === BLANK && fields.longitude === BLANK;
+    const position = isBlank && pin ? pin : typedPosition(fields, context);
+    return { ...position, notes: fields.notes };
+  });
 
 function formatDegrees(axis, degrees) {
   const direction = degrees < 0 ? axis.negative : axis.positive;

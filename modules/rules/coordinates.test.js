@@ -1,7 +1,11 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
-import { coordinatesForm, formatCoordinates } from "./coordinates.js";
+import {
+  coordinatesForm,
+  formatCoordinates,
+  placementForm,
+} from "./coordinates.js";
 
 const LONDON = { lat: 51.5072, lng: -0.1276 };
 
@@ -110,4 +114,21 @@ test("any text gives a position on the globe or a message", () => {
     }),
     { seed: 1, numRuns: 2000 },
   );
+});
+
+test("a placement is at the pin unless coordinates were typed", () => {
+  const pin = { ...LONDON, accuracyM: 8 };
+  const blank = { latitude: " ", longitude: "", notes: "oak" };
+
+  assert.deepEqual(placementForm(pin).parse(blank), { ...pin, notes: "oak" });
+  assert.deepEqual(placementForm(pin).parse({ ...blank, latitude: "1.5, 2" }), {
+    lat: 1.5,
+    lng: 2,
+    notes: "oak",
+  });
+  assert.throws(
+    () => placementForm(pin).parse({ ...blank, latitude: "1.5" }),
+    /Enter the longitude/,
+  );
+  assert.throws(() => placementForm(null).parse(blank), /Enter the latitude/);
 });

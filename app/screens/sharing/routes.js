@@ -1,0 +1,3 @@
+import SharingScreen from "./SharingScreen";
+
+export default [{ name: "Sharing", component: SharingScreen }];

@@ -1,0 +1,39 @@
+import { siteForm } from "@gloaming/modules/rules";
+import FormField from "../../components/FormField";
+import FormSheet from "../../components/FormSheet";
+import Notice from "../../components/Notice";
+import useSchemaForm from "../../hooks/useSchemaForm";
+import useServices from "../../hooks/useServices";
+import DeleteSite from "./DeleteSite";
+
+/** Renames or deletes a site, or adds one when `site` has no id. */
+export default function SiteSheet({ site, onClose }) {
+  const { cloud } = useServices();
+  const form = useSchemaForm(siteForm, { name: site.name });
+  const isNew = site.id === null;
+
+  const save = form.submit(async ({ name }) => {
+    await (isNew ? cloud.addSite(name) : cloud.renameSite(site.id, name));
+    onClose();
+  });
+
+  return (
+    <FormSheet
+      title={isNew ? "New site" : "Edit site"}
+      form={form}
+      submitLabel={isNew ? "Create site" : "Rename site"}
+      onSubmit={save}
+      onClose={onClose}
+    >
+      <FormField
+        control={form.control}
+        name="name"
+        label="Site name"
+        autoFocus={isNew}
+        onSubmitEditing={save}
+      />
+      <Notice tone="danger" message={form.formState.errors.root?.message} />
+      {!isNew && <DeleteSite site={site} onDeleted={onClose} />}
+    </FormSheet>
+  );
+}

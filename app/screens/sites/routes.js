@@ -1,0 +1,5 @@
+import SitesScreen from "./SitesScreen";
+
+export default [
+  { name: "Sites", component: SitesScreen, tabIcon: "map-outline" },
+];

@@ -42,7 +42,6 @@ export default function Navigator() {
       documentTitle={{ enabled: false }}
     >
       <DownloadBar>
-        {" "}
         <Stack.Navigator
           screenOptions={{ headerShown: false }}
           screenLayout={(screen) => <CameraGuard {...screen} />}

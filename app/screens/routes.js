@@ -2,8 +2,10 @@ import account from "./account/routes";
 import cameras from "./cameras/routes";
 import files from "./files/routes";
 import invitations from "./invitations/routes";
+import live from "./live/routes";
 import pairing from "./pairing/routes";
 import placement from "./placement/routes";
+import settings from "./settings/routes";
 import sharing from "./sharing/routes";
 import sites from "./sites/routes";
 
@@ -14,7 +16,9 @@ export default [
   ...invitations,
   ...account,
   ...pairing,
+  ...live,
   ...files,
   ...placement,
+  ...settings,
   ...sharing,
 ];

@@ -3,6 +3,7 @@ import { FlashList } from "@shopify/flash-list";
 import { RefreshControl, View } from "react-native";
 import Button from "../../components/Button";
 import IconButton from "../../components/IconButton";
+import InvitationBanner from "../../components/InvitationBanner";
 import RefusedEdits from "../../components/RefusedEdits";
 import Screen from "../../components/Screen";
 import SyncLine from "../../components/SyncLine";
@@ -76,6 +77,7 @@ export default function CameraListScreen() {
           }
           ListHeaderComponent={
             <View style={styles.header}>
+              <InvitationBanner />
               <RefusedEdits homeless />
               <CameraFilters filter={filter} />
             </View>

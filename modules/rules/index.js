@@ -3,7 +3,7 @@ export * from "./coordinates.js";
 export { refuseAccess } from "./edits/access.js";
 export { applyEdit, withCurrentRecord } from "./edits/apply.js";
 export { deviceSchema, parseEdit } from "./edits/parse.js";
-export { ACCEPTED, refuse, SERIAL_TAKEN_MESSAGE } from "./edits/verdicts.js";
+export { refuse, SERIAL_TAKEN_MESSAGE } from "./edits/verdicts.js";
 export { firstVersion } from "./edits/versions.js";
 export * from "./forms.js";
 export * from "./inputs.js";

@@ -69,7 +69,7 @@ export async function openStore(url, log) {
 
     async write(scope, change) {
       const { result, audience } = await write(sequelize, scope, change);
-      await notifications.announce(audience);
+      notifications.announce(audience);
       return result;
     },
 

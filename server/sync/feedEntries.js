@@ -34,15 +34,27 @@ function idsIn({ base, rows }, kind) {
   ]);
 }
 
+/** If not, only the rows that the write touched can look different to anyone. */
+function mayHaveChangedAccess(before, world) {
+  const { user, membership, camera = [] } = world.touched;
+  const differs = (id, field) =>
+    before.get("camera", id)?.[field] !== world.get("camera", id)?.[field];
+  const hasMovedOrNewClaim = (id) =>
+    differs(id, "siteId") || differs(id, "sealedSecret");
+  return Boolean(user || membership) || [...camera].some(hasMovedOrNewClaim);
+}
+
 /**
  * What a write means for each user's feed, found by comparing who saw what
  * before it and after. Sharing and revoking therefore need no code of their own.
  */
 export function feedEntriesOf(world) {
   const before = createWorld(world.base);
+  const comparesAll = mayHaveChangedAccess(before, world);
   const entries = [];
   for (const kind of RECORD_KINDS) {
-    for (const id of idsIn(world, kind)) {
+    const ids = comparesAll ? idsIn(world, kind) : world.touched[kind];
+    for (const id of ids ?? []) {
       const was = viewsOf(before, kind, id);
       const is = viewsOf(world, kind, id);
       for (const userId of new Set([...was.keys(), ...is.keys()])) {

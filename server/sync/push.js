@@ -57,10 +57,10 @@ export function push({ writer, vault }, session, { edits, sentAt }) {
   );
   const scope = scopeOf(prepared.flatMap(({ edit }) => edit ?? []));
 
-  return writer.write(session, scope, (world, actor) =>
-    prepared.map(
-      ({ edit, refusal }) =>
-        refusal ?? applyOnce(world, edit, { ...actor, clockOffsetMs }),
-    ),
-  );
+  return writer.write(session, scope, (world, caller) => {
+    const actor = { ...caller, clockOffsetMs };
+    return prepared.map(
+      ({ edit, refusal }) => refusal ?? applyOnce(world, edit, actor),
+    );
+  });
 }

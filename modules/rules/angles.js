@@ -20,7 +20,10 @@ const SPELLINGS = [
   [/[′‘’´`]/g, "'"],
   [/[″“”]|''/g, '"'],
   [/NORTH|SOUTH|EAST|WEST|[NSEW]/g, (direction) => ` ${direction[0]} `],
-  [/[\s:()[\]]+/g, " "],
+  [/[\uff01-\uff5e]/g, (fullWidth) => fullWidth.normalize("NFKC")],
+  [/[\s:]+/g, " "],
+  // Only around a pair: spreadsheets bracket one number to say that it is negative.
+  [/^ ?[([]([^()]*(?:[,;] |\..*,)[^()]*)[)\]] ?$/, "$1"],
   [/^ |[ ,;]+$/g, ""],
 ];
 

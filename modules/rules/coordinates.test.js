@@ -20,6 +20,7 @@ test("every spelling of a position gives that position", () => {
     ["51.5072", "-0.1276"],
     ["  +51.5072\t", "-.1276\r\n"],
     ["51,5072", "-0,1276"],
+    ["５１．５０７２", "－０．１２７６"],
     ["51.5072", "−0.1276"],
     ["51.5072,", "– 0.1276"],
     ["\u202a51.5072\u202c", "\u200e-0.1276"],
@@ -37,7 +38,7 @@ test("every spelling of a position gives that position", () => {
 test("either field may hold the pair", () => {
   const pairs = [
     "51.5072, -0.1276",
-    "51.5072,-0.1276",
+    "[51.5072,-0.1276]",
     "(51.5072, −0.1276)",
     "51.5072\t-0.1276",
     "51,5072; -0,1276",
@@ -79,6 +80,8 @@ test("a refusal names its cause beside the field", () => {
     ["51.5, 3", "4", "longitude", /different longitude/],
     ["51.30.26", "3", "latitude", /such as 51.5072/],
     [`51°26"`, "3", "latitude", /such as 51.5072/],
+    ["51", "(0,1276)", "longitude", /such as -0.1276/],
+    ["51.5072,(0.1276)", "", "latitude", /such as 51.5072/],
     ["51", "by the oak", "longitude", /such as -0.1276/],
     ["1 ".repeat(50_000), "3", "latitude", /such as 51.5072/],
   ];

@@ -1,5 +1,6 @@
 import { createStore } from "zustand/vanilla";
 import { createEditActions } from "./edits/actions.js";
+import { createEditIds } from "./edits/ids.js";
 import { createLedger } from "./edits/ledger.js";
 import { createDepartures } from "./engine/departures.js";
 import { createExchange } from "./engine/exchange.js";
@@ -30,12 +31,13 @@ export function createCloud({ platform, accounts, clock = () => Date.now() }) {
   const { userId, deviceId, token } = session;
   const now = () => new Date(clock()).toISOString();
   const newId = () => platform.crypto.randomUUID();
+  const newEditId = createEditIds(newId());
 
   const store = createStore(initialState);
   const ledger = createLedger({ storage: platform.storage, session, store });
   const keyring = createKeyring(createVault(platform.secrets, userId));
   const departures = createDepartures(keyring);
-  const parts = { store, ledger, keyring, session, now, newId };
+  const parts = { store, ledger, keyring, session, now, newId, newEditId };
 
   function setStatus(status) {
     if (!store.getState().loaded) return;

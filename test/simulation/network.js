@@ -2,6 +2,7 @@ import { setTimeout as sleep } from "node:timers/promises";
 import { gunzipSync } from "node:zlib";
 
 const LONGEST_DELAY_MS = 120;
+const PAGE_SIZES = [5, 2000, 2000];
 const ODDS = { none: 70, loseRequest: 6, loseReply: 8, delay: 8, repeat: 8 };
 
 const lose = () => Promise.reject(new Error("fetch failed"));
@@ -12,6 +13,7 @@ const lose = () => Promise.reject(new Error("fetch failed"));
  */
 export function createNetwork({ cluster, chance, journal, userId }) {
   const inFlight = new Set();
+  const rowsPerPage = chance.pickone(PAGE_SIZES);
   let isHealthy = true;
 
   async function reachServer(url, { signal, ...options }) {
@@ -19,7 +21,10 @@ export function createNetwork({ cluster, chance, journal, userId }) {
     const server = isHealthy
       ? cluster.backend.url
       : chance.pickone(cluster.urls());
-    const response = await fetch(url.replace(cluster.backend.url, server), {
+    const address = url
+      .replace(cluster.backend.url, server)
+      .replace(/limit=\d+/, `limit=${rowsPerPage}`);
+    const response = await fetch(address, {
       ...options,
       // A write goes on to its end, whether or not the phone is still listening.
       signal: options.method === "GET" ? signal : undefined,

@@ -21,6 +21,7 @@ import {
 
 const { backend, openPhone, phoneWithCamera } = usingServer();
 
+const withOneRowAPage = (url) => url.replace(/limit=\d+/, "limit=1");
 const diskFull = () => Promise.reject(new Error("database or disk is full"));
 
 /** The server commits the phone's next push, and the phone loses its signal before the reply. */
@@ -71,7 +72,7 @@ test("a page that ends between a camera and its rows shows nothing by halves", a
   goOffline(phone);
   const camera = newCamera();
   await client.push(camera, newPlacement(camera.recordId));
-  intercept(phone, ({ url }, send) => send(`${url}&limit=1`));
+  intercept(phone, ({ url }, send) => send(withOneRowAPage(url)));
   const seen = new Set();
   phone.cloud.store.subscribe(({ rows }) =>
     seen.add(
@@ -83,6 +84,21 @@ test("a page that ends between a camera and its rows shows nothing by halves", a
 
   seen.delete("1 1 0");
   assert.deepEqual([...seen], ["2 2 1"]);
+});
+
+test("a pull gets to its end on a link that drops every other page", async (t) => {
+  const { phone, client } = await phoneWithCamera(t);
+  goOffline(phone);
+  await client.push(newCamera({ name: "Elm" }));
+  let requests = 0;
+  intercept(phone, async ({ url }, send) => {
+    if (++requests % 2 === 0) throw new Error("fetch failed");
+    return send(withOneRowAPage(url));
+  });
+
+  for (let attempt = 0; attempt < 8; attempt++) await goOnline(phone);
+
+  assert.deepEqual(namesOn(phone), ["Elm", "Oak"]);
 });
 
 test("changes that arrive during a push, from either side, are kept", async (t) => {

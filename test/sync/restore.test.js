@@ -7,7 +7,7 @@ import { test } from "node:test";
 import { promisify } from "node:util";
 import jwt from "jsonwebtoken";
 import { readSettings, startServer } from "../../server/index.js";
-import { signInAgain } from "../support/accounts.js";
+import { share, signInAgain, signUp } from "../support/accounts.js";
 import { createTestDatabase } from "../support/database.js";
 import { edit } from "../support/edits.js";
 import { until } from "../support/phones.js";
@@ -111,6 +111,21 @@ test("a restore that ended no sessions is noticed too, and refuses no edit", asy
   const served = await (await signInAgain(restored, phone.account)).pull();
   assert.equal(served.camera.get(cameraId).name, "Yew");
   assert.deepEqual(phone.state().refused, []);
+});
+
+test("a member who was removed after the backup stays removed", async (t) => {
+  const { phone, client, cameraId } = await phoneWithCamera(t);
+  const member = await signUp(backend, { proven: true });
+  await share(client, cameraId, member, "viewer");
+  const restored = await startFromBackup(t);
+  await phone.cloud.removeMember(cameraId, member.userId);
+
+  moveTo(restored, phone);
+  await phone.cloud.syncNow();
+
+  const served = await (await signInAgain(restored, member)).pull();
+  assert.equal(served.camera.size, 0);
+  assert.equal(phone.rows("camera")[0].revocationCount, 1);
 });
 
 test("an expired cursor starts afresh, keeps the queue and sends nothing again", async (t) => {

@@ -15,13 +15,19 @@ export function createEditActions({
   store,
   session,
   newId,
+  newEditId,
   now,
   onQueued,
 }) {
   /** `makeFields(shownRows)` may answer null: there is nothing to change. */
   async function enqueue(type, recordId, makeFields) {
     function makeEntry({ shown, confirmed, inSlotOf }) {
-      const edit = { id: newId(), type, recordId, fields: makeFields?.(shown) };
+      const edit = {
+        id: newEditId(),
+        type,
+        recordId,
+        fields: makeFields?.(shown),
+      };
       if (edit.fields === null) return null;
       if (isReport(edit)) {
         edit.fields = { ...inSlotOf(edit)?.fields, ...edit.fields };

@@ -28,7 +28,12 @@ export function createLedger({ storage, session, store }) {
 
   const waiting = () => queue.all().filter(isWaiting);
 
-  function publish(flags) {
+  function rebuild({ answered = [], ...flags } = {}) {
+    const skipped = new Set(answered);
+    overlay = createOverlay(replica.rows(), session);
+    for (const entry of waiting()) {
+      if (!skipped.has(entry)) overlay.apply(entry);
+    }
     const entries = queue.all().filter((entry) => !isReport(entry));
     store.setState({
       rows: overlay.rows(),
@@ -36,12 +41,6 @@ export function createLedger({ storage, session, store }) {
       refused: entries.filter(isRefused),
       ...flags,
     });
-  }
-
-  function rebuild(flags) {
-    overlay = createOverlay(replica.rows(), session);
-    waiting().forEach(overlay.apply);
-    publish(flags);
   }
 
   async function open() {
@@ -63,11 +62,13 @@ export function createLedger({ storage, session, store }) {
     rebuild({ loaded: true });
   }
 
-  const step = (work) => (argument) =>
-    inTurn(() => {
-      if (isOpen) return work(argument);
-      throw new Failure("signedOut", "Sign in again to save this change.");
-    });
+  const step =
+    (work) =>
+    (...args) =>
+      inTurn(() => {
+        if (isOpen) return work(...args);
+        throw new Failure("signedOut", "Sign in again to save this change.");
+      });
 
   async function add(makeEntry) {
     const entry = makeEntry({
@@ -80,14 +81,20 @@ export function createLedger({ storage, session, store }) {
     if (verdict.outcome === "rejected") throw refusalFailure(verdict);
 
     const { refused } = store.getState();
+    const outdated = refused.filter((older) => supersedes(entry, older));
     try {
       await queue.append(entry);
-      await queue.remove(refused.filter((old) => supersedes(entry, old)));
+      await queue.remove(outdated);
     } catch (error) {
       rebuild();
       throw error;
     }
-    publish();
+    // Not rebuilt, so that an edit is as quick behind a long queue as behind none.
+    store.setState((state) => ({
+      rows: overlay.rows(),
+      waiting: isReport(entry) ? state.waiting : [...state.waiting, entry],
+      refused: refused.filter((older) => !outdated.includes(older)),
+    }));
   }
 
   return {
@@ -105,8 +112,9 @@ export function createLedger({ storage, session, store }) {
     /** Stores, then shows, the entry (if any) that `makeEntry` makes of the present state. */
     add: step(add),
 
-    confirm: step((changes) => {
-      if (replica.apply(changes)) rebuild();
+    /** `changes` already hold whatever the `answered` entries did. */
+    confirm: step((changes, answered) => {
+      if (replica.apply(changes)) rebuild({ answered });
     }),
 
     changeQueue: step(async (change) => {

@@ -1,19 +1,24 @@
 import { toEntry } from "./entries.js";
 
+/** The camera itself would ignore an older claim, or a list that lacks revocations. */
+const hasLostGround = (survivor, { claimNumber, revocationList }) =>
+  survivor.claimNumber < claimNumber ||
+  (revocationList !== null && survivor.revocationList !== revocationList);
+
 /**
  * The entries that give a restored server back the user's own sites, cameras
  * and placements. `held` is what the phone had, `served` what the server has now.
  */
 export async function entriesForLostRecords(
   { held, served },
-  { keyring, session, newId, now },
+  { keyring, session, newEditId, now },
 ) {
   const own = (kind, field) =>
     [...held[kind].values()].filter((row) => row[field] === session.userId);
   const isLost = (kind, id) => !served[kind].get(id);
 
   function entry(type, recordId, fields, baseVersion) {
-    const edit = { id: newId(), type, recordId, fields, baseVersion };
+    const edit = { id: newEditId(), type, recordId, fields, baseVersion };
     return { ...toEntry(edit, held, now()), resent: true };
   }
   const addAgain = (kind, row) =>
@@ -28,10 +33,10 @@ export async function entriesForLostRecords(
   );
 
   async function entriesForCamera(camera) {
-    const { id, siteId, claimNumber } = camera;
+    const { id, siteId } = camera;
     const survivor = served.camera.get(id);
     const entries = [];
-    if (!survivor || survivor.claimNumber < claimNumber) {
+    if (!survivor || hasLostGround(survivor, camera)) {
       const { sealedSecret } = (await keyring.getPass(id)) ?? {};
       const membershipId = membershipIds.get(id);
       entries.push(

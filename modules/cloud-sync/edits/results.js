@@ -34,9 +34,9 @@ export async function recordResults(queue, sent, results) {
 }
 
 /** Gives rejected entries new ids, so that the server judges them again instead of repeating itself. */
-export async function renewRejected(queue, sent, results, newId) {
+export async function renewRejected(queue, sent, results, newEditId) {
   const rejected = sent.filter((entry, at) => isRejection(results[at]));
   const renewable = rejected.filter((entry) => !isReport(entry));
-  await queue.put(renewable.map((entry) => ({ ...entry, id: newId() })));
+  await queue.put(renewable.map((entry) => ({ ...entry, id: newEditId() })));
   await queue.remove(renewable);
 }

@@ -32,13 +32,14 @@ export function createExchange(context) {
     await ledger.changeQueue((queue) => queue.prepend(entries));
   }
 
-  async function takeIn({ changes, cursor, isEverything, wasRestored }) {
+  async function takeIn(news, answered = []) {
+    const { changes, cursor, isEverything, wasRestored } = news;
     const passes = [...changes.pass.values()].filter(Boolean);
     if (passes.length > 0) context.onBusy();
     if (wasRestored) await queueLostRecords(changes);
     if (isEverything) markUnmentionedAsGone(changes, ledger.confirmed());
 
-    await ledger.confirm(changes);
+    await ledger.confirm(changes, answered);
     await departures.check(changes.camera.keys(), isStillHere);
     if (passes.length > 0) await keyring.savePasses(passes);
     const { deviceId } = isEverything ? session : ledger.checkpoint();
@@ -68,11 +69,13 @@ export function createExchange(context) {
     });
     if (news.wasRestored) {
       await ledger.changeQueue((queue) =>
-        renewRejected(queue, sent, results, context.newId),
+        renewRejected(queue, sent, results, context.newEditId),
       );
+      await takeIn(news);
+    } else {
+      await takeIn(news, sent);
+      await settle(sent, results);
     }
-    await takeIn(news);
-    if (!news.wasRestored) await settle(sent, results);
   }
 
   async function settle(sent, results) {

@@ -1,69 +1,18 @@
 import { gzipSync } from "fflate";
-import { z } from "zod";
-import { LIMITS, RECORD_KINDS, SYNC_FORMAT } from "../../rules/index.js";
-import { encodeText, Failure } from "../../transport/index.js";
-import { serverTrouble } from "./api.js";
+import { LIMITS, SYNC_FORMAT } from "../../rules/index.js";
+import { encodeText, readJson } from "../../transport/index.js";
+import { emptyNews, withPage } from "./news.js";
+import { parsePage, parseResults } from "./replies.js";
 
+const ROWS_PER_PAGE = 2000;
 const SHORTEST_TIMEOUT_MS = 15_000;
 const LONGEST_TIMEOUT_MS = 240_000;
-
-// Checking every field of 10,000 rows would cost more than fetching them.
-const rowSchema = z.custom((row) => typeof row?.id === "string");
-const pageSchema = z.object({
-  cursor: z.string(),
-  more: z.boolean(),
-  reset: z.string().nullable(),
-  changes: z.record(z.string(), z.array(rowSchema)),
-  tombstones: z.record(z.string(), z.array(z.string())),
-});
-const resultSchema = z.discriminatedUnion("outcome", [
-  z.object({ outcome: z.literal("accepted") }),
-  z.object({
-    outcome: z.literal("rejected"),
-    code: z.string(),
-    message: z.string(),
-  }),
-]);
-
-function parseReply(schema, reply) {
-  const { data, error } = schema.safeParse(reply);
-  if (error) throw serverTrouble({ cause: error });
-  return data;
-}
-
-function parsePage(reply) {
-  if (reply?.format > SYNC_FORMAT) {
-    throw new Failure("updateNeeded", "Update Gloaming to keep syncing.");
-  }
-  return parseReply(pageSchema, reply);
-}
-
-/**
- * What the server has to tell: `changes` is `{kind: Map(id → row, or null if
- * gone)}`. When `isEverything`, a row that is not mentioned has gone too.
- */
-const emptyNews = ({ isEverything, wasRestored = false }) => ({
-  isEverything,
-  wasRestored,
-  changes: Object.fromEntries(RECORD_KINDS.map((kind) => [kind, new Map()])),
-});
-
-function withPage(earlier, page) {
-  const wasRestored = earlier.wasRestored || page.reset === "restored";
-  const news = page.reset
-    ? emptyNews({ isEverything: true, wasRestored })
-    : earlier;
-  for (const kind of RECORD_KINDS) {
-    const changes = news.changes[kind];
-    page.tombstones[kind]?.forEach((id) => changes.set(id, null));
-    page.changes[kind]?.forEach((row) => changes.set(row.id, row));
-  }
-  return { ...news, cursor: page.cursor };
-}
 
 /** The two sync routes. */
 export function createFeed(call) {
   let timeoutMs = SHORTEST_TIMEOUT_MS;
+  // The pages of a pull that was cut short, so that the next one carries on from them.
+  let unfinished = null;
 
   /** A link too slow for the deadline gets a longer one each time, until it is enough. */
   async function callPatiently(method, path, { waitMs = 0, ...options }) {
@@ -80,31 +29,55 @@ export function createFeed(call) {
     }
   }
 
-  function getPage(since, signal, waitSeconds = 0) {
-    const query = new URLSearchParams({ wait: waitSeconds });
-    if (since) query.set("since", since);
-    return callPatiently("GET", `/sync?${query}`, {
-      signal,
-      waitMs: waitSeconds * 1000,
+  /** The headers name the next page's cursor well before this page has arrived. */
+  function requestPage(since, signal, waitSeconds = 0) {
+    const query = new URLSearchParams({
+      limit: ROWS_PER_PAGE,
+      wait: waitSeconds,
     });
+    if (since) query.set("since", since);
+
+    let reply;
+    const nextCursor = new Promise((resolve) => {
+      reply = callPatiently("GET", `/sync?${query}`, {
+        signal,
+        waitMs: waitSeconds * 1000,
+        read(response) {
+          resolve(response.headers.get("Next-Cursor"));
+          return readJson(response);
+        },
+      });
+      reply.catch(() => resolve(null));
+    });
+    return { reply, nextCursor };
   }
 
-  /** A page can end between a camera and its rows, so only whole news is handed on. */
-  async function gather(since, firstReply, signal) {
-    let page = parsePage(firstReply);
-    let news = withPage(emptyNews({ isEverything: !since }), page);
-    while (page.more) {
-      page = parsePage(await getPage(page.cursor, signal));
-      news = withPage(news, page);
+  /**
+   * A page can end between a camera and its rows, so only whole news is handed
+   * on. The server prepares each page while the one before it downloads.
+   */
+  async function gather(since, newsSoFar, signal, waitSeconds) {
+    let news = newsSoFar;
+    let ahead = null;
+    while (news.more) {
+      const request = ahead ?? requestPage(news.cursor, signal, waitSeconds);
+      const nextCursor = await request.nextCursor;
+      ahead = nextCursor && requestPage(nextCursor, signal);
+      news = withPage(news, parsePage(await request.reply));
+      unfinished = { since, news };
     }
+    unfinished = null;
     timeoutMs = SHORTEST_TIMEOUT_MS;
     return news;
   }
 
   return {
-    async pull({ since, waitForChange, signal }) {
+    pull({ since, waitForChange, signal }) {
+      if (unfinished?.since === since) {
+        return gather(since, unfinished.news, signal);
+      }
       const waitSeconds = waitForChange ? LIMITS.waitSeconds : 0;
-      return gather(since, await getPage(since, signal, waitSeconds), signal);
+      return gather(since, emptyNews(since), signal, waitSeconds);
     },
 
     async push({ edits, since, sentAt, signal }) {
@@ -117,11 +90,9 @@ export function createFeed(call) {
         },
         body: gzipSync(encodeText(JSON.stringify(json)), { mtime: 0 }),
       });
-      const onePerEdit = z.array(resultSchema).length(edits.length);
-      return {
-        results: parseReply(onePerEdit, reply?.results),
-        news: await gather(since, reply.page, signal),
-      };
+      const results = parseResults(reply?.results, edits);
+      const news = withPage(emptyNews(since), parsePage(reply.page));
+      return { results, news: await gather(since, news, signal) };
     },
   };
 }

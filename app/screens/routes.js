@@ -1,5 +1,6 @@
 import account from "./account/routes";
 import cameras from "./cameras/routes";
+import dashboard from "./dashboard/routes";
 import files from "./files/routes";
 import invitations from "./invitations/routes";
 import live from "./live/routes";
@@ -16,6 +17,7 @@ export default [
   ...invitations,
   ...account,
   ...pairing,
+  ...dashboard,
   ...live,
   ...files,
   ...placement,

@@ -1,4 +1,4 @@
-import { ignore } from "../failures.js";
+import { ignore, isLinkFault } from "../failures.js";
 import { shared } from "../promises.js";
 import { applyWifi } from "../wifi/cameraWifi.js";
 
@@ -12,7 +12,7 @@ export function createActions(session) {
     try {
       await work();
     } catch (error) {
-      if (error.refused) await refresh();
+      if (!isLinkFault(error)) await refresh();
       throw error;
     }
     await refresh();

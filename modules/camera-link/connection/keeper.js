@@ -8,6 +8,7 @@ import { deferred } from "../promises.js";
  */
 export function createKeeper({ open, onUp, onLost, onFailed, cleanUp }) {
   let current = null;
+  let lastFailure = null;
   let cleanedUp = Promise.resolve();
 
   async function live(attempt) {
@@ -25,6 +26,7 @@ export function createKeeper({ open, onUp, onLost, onFailed, cleanUp }) {
 
     if (current === attempt) {
       current = null;
+      lastFailure = error;
       if (error) onFailed(error);
       else onLost();
     }
@@ -36,6 +38,7 @@ export function createKeeper({ open, onUp, onLost, onFailed, cleanUp }) {
     if (!current) {
       const attempt = { controller: new AbortController(), up: deferred() };
       current = attempt;
+      lastFailure = null;
       cleanedUp = cleanedUp.then(() => live(attempt));
     }
     return current.up.promise;
@@ -43,7 +46,7 @@ export function createKeeper({ open, onUp, onLost, onFailed, cleanUp }) {
 
   /** Like `need`, but only waits for a channel that is already on its way. */
   async function whenUp(signal) {
-    if (!current) throw failure("notConnected");
+    if (!current) throw lastFailure ?? failure("notConnected");
     return untilAborted(current.up.promise, signal);
   }
 

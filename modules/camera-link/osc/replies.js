@@ -1,7 +1,10 @@
 import { z } from "zod";
 import { failure } from "../failures.js";
 
-export const count = z.int().nonnegative();
+export const PETABYTE = 1e15;
+
+const count = z.int32().nonnegative();
+const bytes = z.int().min(0).max(PETABYTE);
 const label = z.string().min(1).max(64);
 export const storageId = label.regex(/^[a-z0-9]+$/i);
 
@@ -58,8 +61,8 @@ export const stateReply = z.object({
     _recordingStartMs: z.number().nullable(),
     _cameraError: z.array(z.string()),
     _storageID: storageId.nullable(),
-    _totalBytes: count,
-    _usedBytes: count,
+    _totalBytes: bytes,
+    _usedBytes: bytes,
     _fileCount: count,
     _newestFileId: count,
     _clockMs: z.number(),

@@ -1,0 +1,28 @@
+import { StyleSheet } from "react-native";
+import { colors, radii, spacing } from "../../theme";
+
+export default StyleSheet.create({
+  hero: {
+    aspectRatio: 1.72,
+    justifyContent: "space-between",
+    padding: spacing.small,
+  },
+  picture: { position: "absolute", inset: 0, borderRadius: radii.card },
+  edge: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "flex-end",
+    justifyContent: "space-between",
+    gap: spacing.gap,
+  },
+  chip: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.gap,
+    paddingHorizontal: spacing.small,
+    paddingVertical: spacing.tiny,
+    borderRadius: radii.pill,
+    backgroundColor: colors.scrim,
+  },
+  liveView: { backgroundColor: colors.scrim },
+});

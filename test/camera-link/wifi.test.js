@@ -1,0 +1,164 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { createCameraLink } from "@gloaming/modules/camera-link";
+import { createCamera, LOCAL_NETWORK } from "../../dev/camera/index.js";
+import { connectedScene, HOTSPOT, networkDetails } from "./scenes.js";
+
+async function onHotspot(t, cameraOptions) {
+  const scene = await connectedScene(t, cameraOptions);
+  await scene.time.settle(scene.link.needWifi());
+  return scene;
+}
+
+async function onLocalNetwork(t) {
+  const scene = await connectedScene(t);
+  const { link, time, cloud, cameraId } = scene;
+  await time.settle(link.changeWifi(networkDetails(LOCAL_NETWORK)));
+  await time.settle(link.disconnect());
+  const record = () => cloud.store.getState().rows.camera.get(cameraId);
+  return { ...scene, record };
+}
+
+test("a slow hotspot comes up in visible steps while Bluetooth stays usable", async (t) => {
+  const { link, time, camera } = await connectedScene(t, { profile: "field" });
+  const phases = new Set();
+  link.store.subscribe(({ wifi }) => phases.add(wifi));
+
+  const waking = link.needWifi();
+  await time.settle(link.takePhoto());
+  assert.equal(camera.describe().wifi.phase, "starting");
+  await time.settle(waking);
+
+  assert.deepEqual([...phases], ["waking", "joining", "checking", "connected"]);
+});
+
+test("the hotspot is kept open, then put to sleep and left", async (t) => {
+  const { link, time, camera, cloud, phone, state } = await connectedScene(t);
+  const pauses = t.mock.method(cloud, "setPaused").mock;
+  await time.settle(link.needWifi());
+
+  await time.pass(5 * 60_000);
+  assert.equal(state().wifi, "connected");
+  await time.settle(link.disconnect());
+
+  const { joinedSsid, boundToWifi } = phone.store.getState();
+  assert.deepEqual([joinedSsid, boundToWifi], [null, false]);
+  assert.equal(camera.describe().wifi.phase, "off");
+  assert.deepEqual(
+    pauses.calls.flatMap((call) => call.arguments),
+    [true, false],
+  );
+});
+
+test("when the hotspot goes, commands fall back and the phone is unbound", async (t) => {
+  const { link, time, camera, phone, state } = await onHotspot(t);
+
+  camera.closeHotspot();
+  await time.settle(link.takePhoto());
+  await time.pass(5000);
+
+  assert.equal(camera.card.files.length, 1);
+  assert.deepEqual([state().bluetooth, state().wifi], ["connected", "off"]);
+  assert.equal(state().wifiError.code, "wifiLost");
+  assert.equal(phone.store.getState().boundToWifi, false);
+
+  await time.settle(link.needWifi());
+  assert.deepEqual([state().wifi, state().wifiError], ["connected", null]);
+});
+
+test("one failed request does not cost the WiFi link", async (t) => {
+  const { time, camera, state } = await onHotspot(t);
+
+  camera.addFault({ on: "state", kind: "disconnect", link: "wifi" });
+  await time.pass(20_000);
+
+  assert.equal(state().wifi, "connected");
+});
+
+test("another camera at the same address is neither trusted nor shown a pass", async (t) => {
+  const { time, platform, cloud, cameraId, ...scene } = await connectedScene(t);
+  await time.settle(scene.link.disconnect());
+  const neighbour = createCamera();
+  neighbour.joinNetwork();
+  const fetch = t.mock.fn((url, options) =>
+    neighbour.fetch(neighbour.origin + new URL(url).pathname, options),
+  );
+  const link = createCameraLink({ platform: { ...platform, fetch }, cloud });
+  await time.settle(link.connect(cameraId));
+
+  await assert.rejects(time.settle(link.needWifi()), {
+    code: "hotspotUnreachable",
+  });
+  await time.settle(link.stop());
+
+  assert.ok(neighbour.count("info") > 0);
+  assert.ok(
+    fetch.mock.calls.every((call) => !call.arguments[1].headers.Authorization),
+  );
+});
+
+test("a join that works but reports failure is judged by the camera's answer", async (t) => {
+  const { link, time, phone, state } = await connectedScene(t);
+  phone.set({ wifiJoin: "unconfirmed" });
+
+  await time.settle(link.needWifi());
+
+  assert.equal(state().wifi, "connected");
+});
+
+test("where the phone refuses to join, the user can take their time by hand", async (t) => {
+  const { link, time, phone, state } = await connectedScene(t);
+  phone.set({ permissions: { location: "denied" } });
+
+  const joining = link.needWifi();
+  await time.until(() => state().wifi === "manual");
+  await time.pass(3 * 60_000);
+  phone.set({ joinByHand: state().hotspot });
+  await time.settle(joining);
+
+  assert.deepEqual([state().wifi, state().hotspot], ["connected", null]);
+});
+
+test("a camera on the local network is reached with Bluetooth off", async (t) => {
+  const { link, time, phone, camera, cameraId, state } =
+    await onLocalNetwork(t);
+  phone.set({ bluetoothOn: false });
+
+  await time.settle(link.connect(cameraId));
+  await time.settle(link.takePhoto());
+
+  assert.deepEqual([state().bluetooth, state().wifi], ["off", "connected"]);
+  assert.equal(camera.card.files.length, 1);
+});
+
+test("losing the local network falls back to Bluetooth", async (t) => {
+  const { link, time, camera, cameraId, state } = await onLocalNetwork(t);
+  await time.settle(link.connect(cameraId));
+
+  camera.addFault({
+    on: "request",
+    kind: "silence",
+    link: "wifi",
+    times: Infinity,
+  });
+  await time.pass(60_000);
+
+  assert.deepEqual([state().bluetooth, state().wifi], ["connected", "off"]);
+});
+
+test("changing WiFi reports a wrong password and keeps the record true", async (t) => {
+  const { link, time, cameraId, record } = await onLocalNetwork(t);
+  await time.settle(link.connect(cameraId));
+
+  const mistyped = networkDetails({
+    ...LOCAL_NETWORK,
+    password: "not-this-one",
+  });
+  await assert.rejects(time.settle(link.changeWifi(mistyped)), {
+    code: "wrongPassword",
+  });
+  assert.equal(record().address, null);
+
+  await time.settle(link.changeWifi(HOTSPOT));
+  assert.equal(record().wifiMode, "hotspot");
+});

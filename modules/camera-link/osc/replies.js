@@ -1,9 +1,9 @@
 import { z } from "zod";
 import { failure } from "../failures.js";
 
-export const PETABYTE = 1e15;
+const PETABYTE = 1e15;
 
-const count = z.int32().nonnegative();
+export const count = z.int32().nonnegative();
 const bytes = z.int().min(0).max(PETABYTE);
 const label = z.string().min(1).max(64);
 export const storageId = label.regex(/^[a-z0-9]+$/i);

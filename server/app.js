@@ -31,7 +31,7 @@ export function createApp(services) {
     app.use(
       cors({
         origin: settings.corsOrigins,
-        exposedHeaders: ["Retry-After"],
+        exposedHeaders: ["Next-Cursor", "Retry-After"],
         maxAge: PREFLIGHT_CACHE_SECONDS,
       }),
     );

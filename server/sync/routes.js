@@ -31,6 +31,7 @@ export function syncRoutes(services) {
     const range = parse(pullQuery, query);
     const page = await longPoll(services, session, range, response);
     if (services.stopping.aborted) response.set("Connection", "close");
+    if (page.more) response.set("Next-Cursor", page.cursor);
     response.json(page);
   }
 

@@ -51,7 +51,9 @@ export default function feed(backend) {
 
   it("gives the same rows in small pages", async () => {
     const { owner } = await sharedCamera(backend);
-    assert.equal((await page(owner, "limit=2")).more, true);
+    const { body, headers } = await owner.request("GET", "/sync?limit=2");
+    assert.equal(body.more, true);
+    assert.equal(headers.get("Next-Cursor"), body.cursor);
     assert.deepEqual(await owner.pullAfresh("&limit=2"), await owner.pull());
   });
 

@@ -1,0 +1,48 @@
+import { ownerWithCamera } from "../support/scenes.js";
+import { expect, expectAccessible, test } from "./support/fixtures.js";
+import {
+  answer,
+  backendOf,
+  button,
+  field,
+  openTab,
+  shown,
+} from "./support/places.js";
+
+test("sites are created, renamed and deleted, offline too, but not while in use", async ({
+  stack,
+  openPhone,
+}) => {
+  const { owner } = await ownerWithCamera(backendOf(stack));
+  const { page, set } = await openPhone({ account: owner });
+  const namesOnServer = async () =>
+    [...(await owner.pull()).site.values()].map(({ name }) => name).sort();
+  await openTab(page, "Sites");
+
+  await button(page, "Edit Oak Wood").click();
+  await button(page, "Delete site").click();
+  await expect(page.getByRole("alert")).toContainText("still has cameras");
+  await field(page, "Site name").fill("Mill Wood");
+  await button(page, "Rename site").click();
+
+  await set({ airplaneMode: true });
+  await button(page, "Add site").click();
+  await field(page, "Site name").fill("x".repeat(61));
+  await button(page, "Create site").click();
+  await expect(page.getByRole("alert")).toContainText("60");
+  await field(page, "Site name").fill("  Garden ");
+  await button(page, "Create site").click();
+  await expect(button(page, /^Garden.*No cameras/)).toBeVisible();
+  await expectAccessible(page);
+
+  await set({ airplaneMode: false });
+  await expect.poll(namesOnServer).toEqual(["Garden", "Mill Wood"]);
+  await button(page, "Edit Garden").click();
+  await button(page, "Delete site").click();
+  await answer(page, "Delete");
+  await expect.poll(namesOnServer).toEqual(["Mill Wood"]);
+
+  await button(page, /^Mill Wood.*1 camera/).click();
+  await expect(page.getByRole("radio", { name: "Mill Wood" })).toBeChecked();
+  await expect(shown(page, "Badger sett")).toBeVisible();
+});

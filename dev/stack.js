@@ -2,6 +2,7 @@ import { join } from "node:path";
 import { readSettings, startServer } from "../server/index.js";
 import { startFarm } from "./camera/index.js";
 import { startMailInbox } from "./mailInbox.js";
+import { startPushRelay } from "./pushRelay.js";
 import { serverEnv } from "./serverEnv.js";
 import { startWorkbench } from "./workbench/service.js";
 
@@ -32,6 +33,7 @@ export async function startStack({ databaseUrl, dataDir, appUrl, ports = {} }) {
     farm,
     dataDir,
   });
+  const pushRelay = await startPushRelay(databaseUrl, workbench.phones);
 
   return {
     ...config,
@@ -43,6 +45,7 @@ export async function startStack({ databaseUrl, dataDir, appUrl, ports = {} }) {
     inbox,
     farm,
     async close() {
+      await pushRelay.close();
       await Promise.all([workbench.close(), farm.close(), server.close()]);
       await inbox.close();
     },

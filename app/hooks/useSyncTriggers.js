@@ -1,15 +1,11 @@
 import { useEffect } from "react";
-import { AppState } from "react-native";
+import useAppActive from "./useAppActive";
 import useServices from "./useServices";
 
-/** Syncs on coming to the foreground, since a suspended app's requests die unnoticed. */
+/** Syncs on coming to the foreground, and listens for changes only while there. */
 export default function useSyncTriggers() {
   const { cloud } = useServices();
+  const isActive = useAppActive();
 
-  useEffect(() => {
-    const subscription = AppState.addEventListener("change", (state) => {
-      if (state === "active") cloud.syncNow();
-    });
-    return () => subscription.remove();
-  }, [cloud]);
+  useEffect(() => cloud.setForeground(isActive), [cloud, isActive]);
 }

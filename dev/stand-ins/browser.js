@@ -4,6 +4,7 @@ import createFiles from "./files.js";
 import createGallery, { workbenchAlbum } from "./gallery.js";
 import createLocation from "./location.js";
 import createMap from "./map.js";
+import createPush from "./push.js";
 import createSecrets from "./secrets.js";
 import createShareSheet from "./shareSheet.js";
 import createStorage from "./storage.js";
@@ -30,6 +31,7 @@ export function browserStandIns(phone) {
     gallery: createGallery(phone, files, workbenchAlbum(phone, files)),
     location: createLocation(phone),
     map: createMap(phone),
+    push: createPush(phone),
     secrets: createSecrets(browserShelf(`${phone.id}/secrets/`)),
     shareSheet: createShareSheet(phone, files),
     storage: createStorage(browserShelf(`${phone.id}/storage/`)),

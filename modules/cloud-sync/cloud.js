@@ -2,6 +2,7 @@ import { createStore } from "zustand/vanilla";
 import { createEditActions } from "./edits/actions.js";
 import { createEditIds } from "./edits/ids.js";
 import { createLedger } from "./edits/ledger.js";
+import { followConnectivity } from "./engine/connectivity.js";
 import { createDepartures } from "./engine/departures.js";
 import { createExchange } from "./engine/exchange.js";
 import { createLifecycle } from "./engine/lifecycle.js";
@@ -65,8 +66,8 @@ export function createCloud({ platform, accounts, clock = () => Date.now() }) {
     store,
     subscribe: () => [
       accounts.onSessionEnd(stop),
-      platform.connectivity.addEventListener(syncNow),
-      followPush(platform.push, { ...edits, syncNow }),
+      followConnectivity(platform.connectivity, loop.interrupt),
+      followPush(platform.push, { ...parts, ...edits, syncNow }),
     ],
   });
 
@@ -79,6 +80,7 @@ export function createCloud({ platform, accounts, clock = () => Date.now() }) {
     stop,
     syncNow,
     setPaused: loop.setPaused,
+    setForeground: loop.setForeground,
     onCameraGone: departures.subscribe,
 
     ...edits,

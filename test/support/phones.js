@@ -5,11 +5,18 @@ import { nodeStandIns } from "../../dev/stand-ins/node.js";
 import { createPhone } from "../../dev/stand-ins/phone.js";
 import { newEmail } from "./accounts.js";
 
+// The real timers, also in a test that mocks them.
+const { setTimeout, clearTimeout } = globalThis;
+const PATIENCE_MS = 60_000;
+
 /** Resolves once a zustand store's state satisfies `predicate`. */
 export function until(store, predicate) {
-  return new Promise((resolve) => {
+  return new Promise((resolve, reject) => {
+    const never = new Error(`It never came true: ${predicate}`);
+    const timer = setTimeout(reject, PATIENCE_MS, never);
     const check = (state) => {
       if (!predicate(state)) return;
+      clearTimeout(timer);
       unsubscribe();
       resolve(state);
     };

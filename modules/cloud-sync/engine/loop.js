@@ -3,6 +3,7 @@ import { asFailure } from "../local/failure.js";
 
 const LONGEST_RETRY_AFTER_MS = 15 * 60_000;
 
+const answer = (resolve) => resolve();
 const forever = () => new Promise(() => {});
 
 function statusAfter({ code, message }) {
@@ -18,10 +19,11 @@ export function createLoop({ exchange, setStatus }) {
   let running = null;
   let isStopped = true;
   let isPaused = false;
+  let isForeground = true;
   let isBehind = true;
   let failures = 0;
   let restMs = 0;
-  let callers = [];
+  const callers = [];
   let current = null;
 
   function begin({ isIdle }) {
@@ -33,21 +35,26 @@ export function createLoop({ exchange, setStatus }) {
     if (current?.isIdle) current.controller.abort();
   }
 
+  const untilWoken = () => untilAborted(forever(), begin({ isIdle: true }));
+  const hasWork = () => isBehind || exchange.hasEdits();
+
   async function act() {
     if (isPaused) {
       setStatus({ phase: "paused" });
-      await untilAborted(forever(), begin({ isIdle: true }));
+      await untilWoken();
     } else if (restMs > 0) {
       const resting = sleep(restMs, begin({ isIdle: true }));
       restMs = 0;
       await resting;
-    } else {
+    } else if (isForeground || hasWork()) {
       await sync();
+    } else {
+      await untilWoken();
     }
   }
 
   async function sync() {
-    if (isBehind || exchange.hasEdits()) {
+    if (hasWork()) {
       isBehind = false;
       await exchange.catchUp(begin({ isIdle: false }));
     } else {
@@ -68,22 +75,18 @@ export function createLoop({ exchange, setStatus }) {
     setStatus(statusAfter(failure));
   }
 
-  function takeCallers() {
-    const taken = callers;
-    callers = [];
-    return () => taken.forEach((resolve) => resolve());
-  }
-
   async function run() {
     while (!isStopped) {
       if (callers.length > 0) restMs = 0;
-      const answerCallers = takeCallers();
+      const served = callers.splice(0);
       try {
         await act();
       } catch (error) {
         if (error.code !== "aborted") noteFailure(asFailure(error));
+        // An attempt that was only restarted is no answer.
+        else if (!isStopped && !isPaused) callers.push(...served.splice(0));
       }
-      answerCallers();
+      served.forEach(answer);
     }
   }
 
@@ -96,12 +99,14 @@ export function createLoop({ exchange, setStatus }) {
   function interrupt() {
     startAfresh();
     current?.controller.abort();
-    takeCallers()();
+    if (isStopped || isPaused) callers.splice(0).forEach(answer);
   }
 
   return {
     /** Sends what was just queued. */
     wake,
+    /** Gives up on whatever is under way, and tries again at once. */
+    interrupt,
 
     /** Resolves after an attempt that began after this call, however that went. */
     syncNow() {
@@ -116,6 +121,15 @@ export function createLoop({ exchange, setStatus }) {
       isPaused = paused;
       interrupt();
       if (!paused) setStatus({ phase: "syncing" });
+    },
+
+    /** In the background the queue is still sent, but no request is held open to drain the battery. */
+    setForeground(foreground) {
+      if (foreground === isForeground) return;
+      isForeground = foreground;
+      // A suspended app's requests die unnoticed.
+      if (foreground) interrupt();
+      else wake();
     },
 
     start() {

@@ -9,12 +9,25 @@
  */
 
 /** Puts the token on the Device record and syncs on each message. Answers with a way to stop. */
-export function followPush(push, { updateDevice, syncNow }) {
+export function followPush(push, { store, session, updateDevice, syncNow }) {
   if (!push) return () => {};
-  push
-    .register()
-    .then((pushToken) => updateDevice({ pushToken }))
-    // Sync does not depend on push, and the next start registers again.
-    .catch(() => {});
-  return push.onMessage(syncNow);
+
+  // After signing in, the record arrives only with the first pull.
+  function registerOnceKnown({ rows }) {
+    if (!rows.device.has(session.deviceId)) return;
+    stopWaiting();
+    push
+      .register()
+      .then((pushToken) => updateDevice({ pushToken }))
+      // Sync does not depend on push, and the next start registers again.
+      .catch(() => {});
+  }
+
+  const stopWaiting = store.subscribe(registerOnceKnown);
+  const stopListening = push.onMessage(syncNow);
+  registerOnceKnown(store.getState());
+  return () => {
+    stopWaiting();
+    stopListening();
+  };
 }

@@ -6,7 +6,8 @@ import { parsePage, parseResults } from "./replies.js";
 
 const ROWS_PER_PAGE = 2000;
 const SHORTEST_TIMEOUT_MS = 15_000;
-const LONGEST_TIMEOUT_MS = 240_000;
+const LONGEST_TIMEOUT_MS = 120_000;
+const SLOWEST_UPLOAD_BYTES_PER_MS = 2;
 
 /** The two sync routes. */
 export function createFeed(call) {
@@ -14,15 +15,26 @@ export function createFeed(call) {
   // The pages of a pull that was cut short, so that the next one carries on from them.
   let unfinished = null;
 
-  /** A link too slow for the deadline gets a longer one each time, until it is enough. */
-  async function callPatiently(method, path, { waitMs = 0, ...options }) {
+  /** A reply that begins in time and ends too late earns a longer deadline. Silence does not. */
+  async function callPatiently(
+    method,
+    path,
+    { extraMs, onHeaders, ...options },
+  ) {
+    let hasBegun = false;
+    function read(response) {
+      hasBegun = true;
+      onHeaders?.(response.headers);
+      return readJson(response);
+    }
     try {
       return await call(method, path, {
         ...options,
-        timeoutMs: timeoutMs + waitMs,
+        read,
+        timeoutMs: timeoutMs + extraMs,
       });
     } catch (error) {
-      if (error.cause?.code === "timeout") {
+      if (hasBegun && error.cause?.code === "timeout") {
         timeoutMs = Math.min(timeoutMs * 2, LONGEST_TIMEOUT_MS);
       }
       throw error;
@@ -41,11 +53,8 @@ export function createFeed(call) {
     const nextCursor = new Promise((resolve) => {
       reply = callPatiently("GET", `/sync?${query}`, {
         signal,
-        waitMs: waitSeconds * 1000,
-        read(response) {
-          resolve(response.headers.get("Next-Cursor"));
-          return readJson(response);
-        },
+        extraMs: waitSeconds * 1000,
+        onHeaders: (headers) => resolve(headers.get("Next-Cursor")),
       });
       reply.catch(() => resolve(null));
     });
@@ -82,13 +91,15 @@ export function createFeed(call) {
 
     async push({ edits, since, sentAt, signal }) {
       const json = { format: SYNC_FORMAT, sentAt, edits, since };
+      const body = gzipSync(encodeText(JSON.stringify(json)));
       const reply = await callPatiently("POST", "/sync", {
         signal,
         headers: {
           "Content-Type": "application/json",
           "Content-Encoding": "gzip",
         },
-        body: gzipSync(encodeText(JSON.stringify(json)), { mtime: 0 }),
+        body,
+        extraMs: body.length / SLOWEST_UPLOAD_BYTES_PER_MS,
       });
       const results = parseResults(reply?.results, edits);
       const news = withPage(emptyNews(since), parsePage(reply.page));

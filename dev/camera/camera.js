@@ -6,6 +6,7 @@ import { newLabel } from "./label.js";
 import { createHttp } from "./links/http.js";
 import { createInProcessFetch } from "./links/inProcessFetch.js";
 import { createRadio } from "./links/radio.js";
+import { temperatureAt } from "./pictures/weather.js";
 import { PROFILES } from "./profiles.js";
 import { createRandom } from "./random.js";
 import { createShortcuts } from "./shortcuts.js";
@@ -17,6 +18,7 @@ function describe({ device, faults }, http) {
     habitat: device.habitat,
     powered: memory.powered,
     batteryPct: memory.batteryPct,
+    temperatureC: temperatureAt(clock.now(), clock.utcOffsetMinutes()),
     claimed: memory.claim.secret !== null,
     claimNumber: memory.claim.claimNumber,
     revocationCount: claim.revocationCount(),

@@ -10,8 +10,7 @@ import { join } from "node:path";
 import { Card } from "./card/card.js";
 
 /** Keeps cameras between runs, a JSON file each. */
-export function createShelf(dataDir) {
-  const folder = join(dataDir, "cameras");
+export function createShelf(folder) {
   const pathOf = (serial) => join(folder, `${serial}.json`);
   mkdirSync(folder, { recursive: true });
 

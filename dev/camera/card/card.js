@@ -36,6 +36,7 @@ export class Card {
     this.#spec = {
       files: [],
       drawn: true,
+      photoBytes: 800_000,
       habitat: "woodland",
       seed: randomInt(2 ** 31),
       endMs: Date.now(),
@@ -104,13 +105,14 @@ export class Card {
       this.#usedBytes += spec.size ?? 0;
       return null;
     }
-    const { drawn, habitat } = this.#spec;
+    const { drawn, habitat, photoBytes } = this.#spec;
     this.#lastId += 1;
     const file = newFile(spec, {
       id: this.#lastId,
       random: this.#random,
       drawn,
       habitat,
+      photoBytes,
     });
     this.files.push(file);
     this.#usedBytes += file.size;

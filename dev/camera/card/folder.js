@@ -48,5 +48,5 @@ export async function readFolderCard(folder) {
     .map((entry) => join(entry.parentPath, entry.name));
   const files = [];
   for (const path of paths.sort()) files.push(await specOf(path));
-  return { files };
+  return { folder, files };
 }

@@ -7,12 +7,12 @@ const FIRST_FOLDER = 100;
 const USUAL_CLIP_SECONDS = 10;
 
 const DEFAULTS = {
-  image: (random) => ({
+  image: (random, { photoBytes }) => ({
     extension: "JPG",
-    size: random.integer(650_000, 900_000),
+    size: Math.round(photoBytes * random.between(0.88, 1.12)),
     ...SIZES.photo,
   }),
-  video: (random, seconds = USUAL_CLIP_SECONDS) => ({
+  video: (random, { seconds = USUAL_CLIP_SECONDS }) => ({
     extension: "MP4",
     size: 1_500_000 + seconds * random.integer(180_000, 220_000),
     seconds,
@@ -24,12 +24,12 @@ export const typeOf = ({ type, name }) =>
   type ?? (name ? mediaTypeOf(name) : "image");
 
 /** Completes a file's spec as a camera would: named by its counter, and taken now. */
-export function newFile(spec, { id, random, drawn, habitat }) {
+export function newFile(spec, { id, random, drawn, habitat, photoBytes }) {
   const type = typeOf(spec);
-  const { extension, size, seconds, width, height } = DEFAULTS[type](
-    random,
-    spec.seconds,
-  );
+  const { extension, size, seconds, width, height } = DEFAULTS[type](random, {
+    photoBytes,
+    seconds: spec.seconds,
+  });
   const counter = String(((id - 1) % FILES_PER_FOLDER) + 1).padStart(4, "0");
   const folderNumber = FIRST_FOLDER + Math.floor((id - 1) / FILES_PER_FOLDER);
 

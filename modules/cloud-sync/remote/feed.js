@@ -5,9 +5,20 @@ import { emptyNews, withPage } from "./news.js";
 import { parsePage, parseResults } from "./replies.js";
 
 const ROWS_PER_PAGE = 2000;
+const ONE_PACKET_BYTES = 1024;
 const SHORTEST_TIMEOUT_MS = 15_000;
 const LONGEST_TIMEOUT_MS = 120_000;
 const SLOWEST_UPLOAD_BYTES_PER_MS = 2;
+
+function pack(json) {
+  const text = JSON.stringify(json);
+  const headers = { "Content-Type": "application/json" };
+  if (text.length < ONE_PACKET_BYTES) return { headers, body: text };
+  return {
+    headers: { ...headers, "Content-Encoding": "gzip" },
+    body: gzipSync(encodeText(text)),
+  };
+}
 
 /** The two sync routes. */
 export function createFeed(call) {
@@ -90,14 +101,15 @@ export function createFeed(call) {
     },
 
     async push({ edits, since, sentAt, signal }) {
-      const json = { format: SYNC_FORMAT, sentAt, edits, since };
-      const body = gzipSync(encodeText(JSON.stringify(json)));
+      const { headers, body } = pack({
+        format: SYNC_FORMAT,
+        sentAt,
+        edits,
+        since,
+      });
       const reply = await callPatiently("POST", "/sync", {
         signal,
-        headers: {
-          "Content-Type": "application/json",
-          "Content-Encoding": "gzip",
-        },
+        headers,
         body,
         extraMs: body.length / SLOWEST_UPLOAD_BYTES_PER_MS,
       });

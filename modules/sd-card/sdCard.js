@@ -47,19 +47,16 @@ function createCard(cameraId, parts) {
 
 /** One account's view of its cameras' cards, and the copies that it has made of their files. */
 export function createSdCard(services) {
-  const { platform, link, cloud } = services;
+  const { platform, cloud } = services;
   const parts = assemble(services);
   const { slot, indexes, summaries, caches, saved, downloads } = parts;
   const pictures = createPictures(parts, caches.pictures);
   let subscriptions = [];
 
   function onSlotChange() {
+    if (!slot.current()) saved.endConnection();
     summaries.update().catch(ignore);
     downloads.update();
-  }
-
-  function onLinkChange(state, previous) {
-    if (state.cameraId !== previous.cameraId) saved.endConnection();
   }
 
   // Saved files and their marks stay: they are the user's, and the card may turn up elsewhere.
@@ -74,7 +71,6 @@ export function createSdCard(services) {
   async function start() {
     subscriptions = [
       slot.watch(onSlotChange),
-      link.store.subscribe(onLinkChange),
       cloud.onCameraGone(forgetCamera),
     ];
     await Promise.allSettled([

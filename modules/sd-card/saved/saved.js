@@ -86,7 +86,7 @@ export function createSaved({ files, folders, gallery }) {
   const ifStillKept = (copy, work) =>
     inTurn(copy.key, () => ledger.keptCopyOf(copy) && work(copy));
 
-  async function moveToGallery(copies) {
+  async function moveToGallery(copies, { onProgress } = {}) {
     const isAllowed = await gallery.requestAccess();
     const outcome = { moved: [], failed: [] };
 
@@ -99,6 +99,7 @@ export function createSaved({ files, folders, gallery }) {
         const { code, message } = inPlainWords(error);
         outcome.failed.push({ file: copy, code, message });
       }
+      onProgress?.(outcome.moved.length + outcome.failed.length, copies.length);
     }
     ledger.showNow();
     return outcome;

@@ -1,0 +1,48 @@
+import { Paths } from "expo-file-system";
+import { Platform } from "react-native";
+
+// The preset passes on only those classes that have a method.
+class Asset {
+  static create = jest.fn();
+  getUri() {}
+}
+
+const native = {
+  Album: class {},
+  Query: class {},
+  Asset,
+  requestPermissionsAsync: jest.fn(),
+};
+globalThis.expo.modules.ExpoMediaLibraryNext = native;
+const { default: gallery } = jest.requireActual("./gallery");
+
+const onVersion = (version) =>
+  jest.spyOn(Platform, "Version", "get").mockReturnValue(version);
+
+test.each([true, false])(
+  "access is asked for adding only (granted: %s)",
+  async (granted) => {
+    onVersion(29);
+    native.requestPermissionsAsync.mockResolvedValue({ granted });
+
+    expect(await gallery.requestAccess()).toBe(granted);
+    expect(native.requestPermissionsAsync.mock.lastCall[0]).toBe(true);
+  },
+);
+
+test("only Android, from version 11, needs no permission", async () => {
+  onVersion(30);
+  native.requestPermissionsAsync.mockResolvedValue({ granted: false });
+
+  expect(await gallery.requestAccess()).toBe(Platform.OS === "android");
+});
+
+test("a file is handed over by its URI, and a refusal is passed on", async () => {
+  await gallery.save("documents/kept/fox.jpg");
+  expect(Asset.create).toHaveBeenCalledWith(
+    `${Paths.document.uri}kept/fox.jpg`,
+  );
+
+  Asset.create.mockRejectedValue(new Error("error 3302"));
+  await expect(gallery.save("documents/kept/fox.avi")).rejects.toThrow("3302");
+});

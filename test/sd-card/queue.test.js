@@ -1,0 +1,255 @@
+import assert from "node:assert/strict";
+import { sleep } from "@gloaming/modules/transport";
+import { until } from "../support/phones.js";
+import { assertAddsUp, assertSavedOnce, pathsWith } from "./checks.js";
+import { fieldTest, plain } from "./field.js";
+
+const SLOW = {
+  card: plain({ files: 12, fileBytes: 500_000 }),
+  tuning: { bytesPerSecond: 1e6, firstByteMs: 60 },
+};
+
+async function startSaving(field) {
+  const files = await field.queueAll();
+  return { files, batch: await field.untilBatch(({ saved }) => saved >= 2) };
+}
+
+async function assertFinishes(field, card) {
+  const batch = await field.untilPhase("finished");
+  assert.deepEqual([batch.saved, batch.total], [12, 12]);
+  await assertSavedOnce(field, card);
+  assert.deepEqual(pathsWith(field, ".part"), []);
+}
+
+fieldTest(
+  "a batch shows its progress, speed and time left",
+  SLOW,
+  async (field) => {
+    const { files, batch } = await startSaving(field);
+
+    assert.equal(batch.totalBytes, 6e6);
+    assert.ok(Math.abs(batch.bytesPerSecond - 1e6) < 1e5);
+    assert.ok(Math.abs(batch.secondsLeft - (6 - batch.doneBytes / 1e6)) < 1);
+    assert.equal(field.downloads.stateOf(batch.active[0]), "saving");
+    assert.equal(field.downloads.stateOf(files.at(-1)), "queued");
+    await assertFinishes(field);
+    assert.equal(field.downloads.stateOf(files[0]), null);
+  },
+);
+
+fieldTest(
+  "the queue holds the link until it has finished",
+  SLOW,
+  async (field) => {
+    await field.queueAll();
+    field.releaseLink();
+
+    await assertFinishes(field);
+    await until(field.link.store, ({ cameraId }) => cameraId === null);
+  },
+);
+
+fieldTest(
+  "nothing is saved twice unless the user asks",
+  SLOW,
+  async (field) => {
+    const { cameraId, downloads } = field;
+    const { files } = await field.look();
+    const added = await Promise.all([
+      downloads.add(cameraId, files),
+      downloads.add(cameraId, files),
+    ]);
+    assert.deepEqual(added, [12, 0]);
+    await assertFinishes(field);
+    assert.equal(await downloads.add(cameraId, files), 0);
+
+    await downloads.add(cameraId, [files[0]], { again: true });
+
+    assert.equal((await field.untilPhase("finished")).total, 1);
+    assert.equal(field.copiesOf(files[0]).length, 2);
+  },
+);
+
+fieldTest(
+  "a pause stops the traffic and outlasts a restart",
+  SLOW,
+  async (field) => {
+    await startSaving(field);
+    field.downloads.pause(field.cameraId);
+    await sleep(100);
+    const requests = field.camera.count("file");
+
+    await field.killAndLaunch();
+    await field.untilPhase("paused");
+    await sleep(10_000);
+    assert.equal(field.camera.count("file"), requests);
+
+    field.downloads.resume(field.cameraId);
+    await assertFinishes(field);
+  },
+);
+
+fieldTest(
+  "cancelling keeps what was saved and leaves no parts",
+  SLOW,
+  async (field) => {
+    await startSaving(field);
+
+    await field.downloads.cancel(field.cameraId);
+
+    const batch = await field.untilPhase("finished");
+    assertAddsUp(batch);
+    assert.ok(batch.cancelled > 0);
+    assert.equal(field.album.length, batch.saved);
+    assert.deepEqual(pathsWith(field, ".part"), []);
+
+    await field.downloads.dismiss(field.cameraId);
+    await field.killAndLaunch();
+    assert.deepEqual(field.downloads.store.getState().batches, []);
+  },
+);
+
+fieldTest(
+  "a hotspot that closes is woken again without a tap",
+  SLOW,
+  async (field) => {
+    await startSaving(field);
+    field.releaseLink();
+
+    field.camera.closeHotspot();
+
+    await field.untilPhase("waiting");
+    await assertFinishes(field);
+  },
+);
+
+fieldTest("a camera that falls silent fails no file", SLOW, async (field) => {
+  await startSaving(field);
+
+  field.camera.addFault({
+    on: "request",
+    link: "wifi",
+    kind: "silence",
+    times: Infinity,
+  });
+
+  assert.deepEqual((await field.untilPhase("waiting")).failed, []);
+  field.camera.clearFaults();
+  await assertFinishes(field);
+});
+
+fieldTest(
+  "a camera that stays off is let go, and the batch waits for it",
+  SLOW,
+  async (field) => {
+    await startSaving(field);
+    field.releaseLink();
+
+    field.camera.setPower(false);
+    await until(field.link.store, ({ cameraId }) => cameraId === null);
+
+    field.camera.setPower(true);
+    await field.connect();
+    await assertFinishes(field);
+  },
+);
+
+fieldTest(
+  "connecting to another camera parks the batch",
+  SLOW,
+  async (field) => {
+    await startSaving(field);
+
+    await field.connect(field.otherCameraId);
+    await sleep(60_000);
+
+    assert.equal((await field.untilPhase("waiting")).problem, null);
+    assert.equal(field.link.store.getState().cameraId, field.otherCameraId);
+    await field.connect();
+    await assertFinishes(field);
+  },
+);
+
+fieldTest(
+  "a card swapped mid-queue is waited for, and nothing is taken from the other",
+  SLOW,
+  async (field) => {
+    await startSaving(field);
+    const { card } = field.camera;
+
+    field.camera.insertCard(SLOW.card);
+
+    const { problem, failed } = await field.untilPhase("waiting");
+    assert.deepEqual([problem.code, failed], ["otherCard", []]);
+    field.camera.insertCard(card);
+    await assertFinishes(field);
+    assert.equal(field.album.length, 12);
+  },
+);
+
+fieldTest(
+  "a card moved to another camera carries on there, with its saved marks",
+  SLOW,
+  async (field) => {
+    await startSaving(field);
+
+    const card = field.otherCamera.insertCard(field.camera.ejectCard());
+    await field.connect(field.otherCameraId);
+
+    await assertFinishes(field, card);
+    const { files } = await field.look(field.otherCameraId);
+    assert.equal(await field.downloads.add(field.otherCameraId, files), 0);
+  },
+);
+
+fieldTest(
+  "a card emptied on a computer gives none of its new files in place of the old",
+  SLOW,
+  async (field) => {
+    await startSaving(field);
+    const { card } = field.camera;
+    const earlier = { ...card, bytesOf: card.bytesOf };
+
+    card.wipe();
+    earlier.files.forEach(({ name, size }) => card.add({ name, size }));
+
+    assert.equal((await field.untilPhase("waiting")).problem.code, "otherCard");
+    await field.downloads.cancel(field.cameraId);
+    const saved = earlier.files.filter(
+      ({ id }) => field.copiesOf({ ...earlier, id }).length,
+    );
+    assert.equal(saved.length, (await field.untilPhase("finished")).saved);
+    await assertSavedOnce(field, earlier, saved);
+  },
+);
+
+fieldTest(
+  "files that would not fit are refused before any is fetched",
+  SLOW,
+  async (field) => {
+    const { files } = await field.look();
+    field.phone.set({ freeBytes: 203e6 });
+
+    const plan = await field.downloads.plan(field.cameraId, files);
+
+    assert.deepEqual([plan.fits, plan.bytes, plan.seconds], [false, 6e6, 4]);
+    await assert.rejects(field.queueAll(), { code: "phoneFull" });
+    assert.equal(field.camera.count("file"), 0);
+  },
+);
+
+fieldTest(
+  "a phone that fills up pauses the batch, and fails no file",
+  SLOW,
+  async (field) => {
+    await startSaving(field);
+
+    field.phone.set({ freeBytes: 0 });
+
+    assert.equal((await field.untilPhase("paused")).problem.code, "phoneFull");
+    await sleep(1000);
+    field.phone.set({ freeBytes: 1e9 });
+    field.downloads.resume(field.cameraId);
+    await assertFinishes(field);
+  },
+);

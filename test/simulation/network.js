@@ -7,6 +7,9 @@ const ODDS = { none: 70, loseRequest: 6, loseReply: 8, delay: 8, repeat: 8 };
 
 const lose = () => Promise.reject(new Error("fetch failed"));
 
+const editsIn = ({ headers, body }) =>
+  JSON.parse(headers["Content-Encoding"] ? gunzipSync(body) : body).edits;
+
 /**
  * A phone's fetch over a bad network, to whichever server it happens to reach.
  * The journal hears every reply, also those that the phone never does.
@@ -34,8 +37,7 @@ export function createNetwork({ cluster, chance, journal, userId }) {
       const reply = JSON.parse(text);
       journal.notePage(userId, reply.page ?? reply);
       if (isPush) {
-        const { edits } = JSON.parse(gunzipSync(options.body));
-        journal.noteResults(userId, edits, reply.results);
+        journal.noteResults(userId, editsIn(options), reply.results);
       }
     }
     return new Response(text || null, response);

@@ -6,7 +6,6 @@ export default StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.gutter,
-    marginBottom: spacing.small,
     padding: 12,
     borderRadius: radii.card,
     backgroundColor: colors.card,

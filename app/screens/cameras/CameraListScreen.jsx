@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
-import { FlashList } from "@shopify/flash-list";
 import { RefreshControl, View } from "react-native";
 import Button from "../../components/Button";
+import CardList from "../../components/CardList";
 import IconButton from "../../components/IconButton";
 import InvitationBanner from "../../components/InvitationBanner";
 import RefusedEdits from "../../components/RefusedEdits";
@@ -16,8 +16,6 @@ import CameraFilters from "./CameraFilters";
 import styles from "./CameraListScreen.styles";
 import NoCameras from "./NoCameras";
 import useCameraFilter from "./useCameraFilter";
-
-const idOf = (camera) => camera.id;
 
 export default function CameraListScreen() {
   const navigation = useNavigation();
@@ -57,34 +55,24 @@ export default function CameraListScreen() {
           onPress={refresh.run}
         />
       </View>
-      <View style={styles.list}>
-        <FlashList
-          data={filter.cameras}
-          keyExtractor={idOf}
-          renderItem={({ item }) => <CameraCard camera={item} now={now} />}
-          maintainVisibleContentPosition={{ disabled: true }}
-          keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
-          contentContainerStyle={styles.cards}
-          refreshControl={
-            <RefreshControl
-              refreshing={refresh.busy}
-              onRefresh={refresh.run}
-              tintColor={colors.accent}
-              colors={[colors.accent]}
-              progressBackgroundColor={colors.raised}
-            />
-          }
-          ListHeaderComponent={
-            <View style={styles.header}>
-              <InvitationBanner />
-              <RefusedEdits homeless />
-              <CameraFilters filter={filter} />
-            </View>
-          }
-          ListEmptyComponent={<NoCameras filter={filter} onAdd={addCamera} />}
-        />
-      </View>
+      <CardList
+        records={filter.cameras}
+        renderCard={(camera) => <CameraCard camera={camera} now={now} />}
+        empty={<NoCameras filter={filter} onAdd={addCamera} />}
+        refreshControl={
+          <RefreshControl
+            refreshing={refresh.busy}
+            onRefresh={refresh.run}
+            tintColor={colors.accent}
+            colors={[colors.accent]}
+            progressBackgroundColor={colors.raised}
+          />
+        }
+      >
+        <InvitationBanner />
+        <RefusedEdits homeless />
+        <CameraFilters filter={filter} />
+      </CardList>
     </Screen>
   );
 }

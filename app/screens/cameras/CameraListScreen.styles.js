@@ -10,7 +10,4 @@ export default StyleSheet.create({
     paddingRight: spacing.tiny,
   },
   syncLine: { flex: 1 },
-  list: { ...contentColumn, flex: 1 },
-  cards: { paddingHorizontal: spacing.gutter },
-  header: { gap: spacing.small, paddingBottom: spacing.small },
 });

@@ -1,7 +1,6 @@
 import Button from "../../components/Button";
 import EmptyState from "../../components/EmptyState";
 import useCloud from "../../hooks/useCloud";
-import styles from "./NoCameras.styles";
 
 /** Why the list is empty: a filter, a first sync that has not ended, or no cameras. */
 export default function NoCameras({ filter, onAdd }) {
@@ -13,7 +12,6 @@ export default function NoCameras({ filter, onAdd }) {
         icon="search-outline"
         title="No cameras match"
         message="Try another site or other words."
-        style={styles.state}
       >
         <Button
           variant="outline"
@@ -25,9 +23,7 @@ export default function NoCameras({ filter, onAdd }) {
   }
 
   if (!lastSyncAt && phase === "syncing") {
-    return (
-      <EmptyState busy title="Fetching your cameras…" style={styles.state} />
-    );
+    return <EmptyState busy title="Fetching your cameras…" />;
   }
 
   return (
@@ -39,7 +35,6 @@ export default function NoCameras({ filter, onAdd }) {
           ? "Switch your trail camera on and keep it near the phone. Pairing takes about a minute."
           : "Cameras that you already have will appear once this phone is online. You can pair a new one now."
       }
-      style={styles.state}
     >
       <Button icon="add" label="Add camera" onPress={onAdd} />
     </EmptyState>

@@ -1,0 +1,74 @@
+import { makeAccount } from "../../dev/seed/index.js";
+import { expect, expectAccessible, test } from "./support/fixtures.js";
+
+const button = (page, name) => page.getByRole("button", { name, exact: true });
+const field = (page, name) => page.getByLabel(name, { exact: true });
+
+test("acceptance 1: a fresh account shows No cameras yet and the Add button", async ({
+  openPhone,
+}) => {
+  const { page } = await openPhone();
+  await button(page, "New here? Sign up").click();
+  await expectAccessible(page);
+  await field(page, "Email").fill("  Wren@Example.ORG ");
+  await field(page, "Password").fill("under the hedge");
+  await button(page, "Create account").click();
+
+  await expect(page.getByText("No cameras yet")).toBeVisible();
+  await expect(button(page, "Add camera")).toBeVisible();
+  await expectAccessible(page);
+
+  await page.reload();
+  await expect(page.getByText("No cameras yet")).toBeVisible();
+});
+
+test("signing in shows each fault inline and keeps what was typed", async ({
+  stack,
+  openPhone,
+}) => {
+  const account = await makeAccount(stack);
+  const { page, set } = await openPhone();
+
+  await field(page, "Email").fill("not an address");
+  await field(page, "Password").fill("not the password");
+  await button(page, "Sign in").click();
+  await expect(field(page, "Email")).toHaveAttribute("aria-invalid", "true");
+
+  await field(page, "Email").fill(account.email.toUpperCase());
+  await button(page, "Sign in").click();
+  await expect(page.getByRole("alert")).toContainText(/password/i);
+
+  await set({ airplaneMode: true });
+  await field(page, "Password").fill(account.password);
+  await button(page, "Sign in").click();
+  await expect(page.getByRole("alert")).toContainText(
+    /internet|online|connection/i,
+  );
+
+  await set({ airplaneMode: false });
+  await button(page, "Sign in").click();
+  await expect(page.getByText("No cameras yet")).toBeVisible();
+});
+
+test("an emailed code signs in, pasted with a space", async ({
+  stack,
+  openPhone,
+}) => {
+  const { page } = await openPhone();
+  await field(page, "Email").fill("Robin@example.org");
+  await button(page, "Email me a code instead").click();
+  await button(page, "Send code").click();
+
+  const mail = await stack.inbox.waitFor(
+    ({ to }) => to === "robin@example.org",
+  );
+  const [code] = mail.subject.match(/\d{6}/);
+  await field(page, "Code").fill(code === "000000" ? "000001" : "000000");
+  await button(page, "Sign in").click();
+  await expect(page.getByRole("alert")).toContainText(/code/i);
+  await expectAccessible(page);
+
+  await field(page, "Code").fill(`${code.slice(0, 3)} ${code.slice(3)}`);
+  await button(page, "Sign in").click();
+  await expect(page.getByText("No cameras yet")).toBeVisible();
+});

@@ -11,6 +11,8 @@ test.each([
   ["wood", "", ["Héron bend", "Old pines"]],
   [null, "  HERON ", ["Héron bend", "Heron pond"]],
   [null, "mill heron", ["Héron bend"]],
+  [null, "c3", ["Heron pond"]],
+  [null, "3", []],
   ["wood", "c3", []],
   [null, "null", []],
 ])("site %s and search %j find %j", (siteId, search, names) => {

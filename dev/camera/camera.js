@@ -7,7 +7,7 @@ import { createHttp } from "./links/http.js";
 import { createInProcessFetch } from "./links/inProcessFetch.js";
 import { createRadio } from "./links/radio.js";
 import { temperatureAt } from "./pictures/weather.js";
-import { PROFILES } from "./profiles.js";
+import { PROFILES, USUAL_TUNING } from "./profiles.js";
 import { createRandom } from "./random.js";
 import { createShortcuts } from "./shortcuts.js";
 
@@ -37,25 +37,18 @@ function describe({ device, faults }, http) {
     tuning,
     faults: faults.list(),
     streams: http.stream.watchers.size,
-    streamFrozen: http.stream.isFrozen,
     peakConnections: http.peakConnections(),
   };
 }
 
-/** The options that would make this camera again as it is now. */
-const snapshot = ({
-  device: { label, habitat, memory, tuning, slot },
-  area,
-}) => ({
+/** The options that would make this camera again, as it is after a power cut. */
+const snapshot = ({ label, memory, slot }, options) => ({
+  ...options,
   serial: label.serial,
   code: label.code,
-  model: label.model,
   port: Number(new URL(label.origin).port),
   card: slot.card?.snapshot() ?? null,
-  area,
-  habitat,
   memory,
-  tuning,
 });
 
 function announcingChanges(actions, events) {
@@ -90,7 +83,11 @@ export function createCamera(options = {}) {
     label,
     habitat,
     memory: options.memory ?? newMemory(options),
-    tuning: { ...PROFILES[profile](random), ...options.tuning },
+    tuning: {
+      ...USUAL_TUNING,
+      ...PROFILES[profile](random),
+      ...options.tuning,
+    },
     card: toCard(options.card),
   });
   const radio = createRadio(device, { random, area: options.area });
@@ -122,7 +119,7 @@ export function createCamera(options = {}) {
     addFault,
     clearFaults,
     describe: () => describe(radio, http),
-    snapshot: () => snapshot(radio),
+    snapshot: () => snapshot(device, { ...options, seed }),
     onChange: (listener) => device.events.on("change", listener),
     close: halt,
   };

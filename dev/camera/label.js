@@ -11,11 +11,12 @@ function newSerial() {
   return `GL25${sixDigits(lastSerialNumber)}`;
 }
 
-/** What is printed on a camera, and the addresses at which it answers. */
+/** What is printed or noted on a camera, and the addresses at which it answers. */
 export function newLabel({
   serial = newSerial(),
   code = sixDigits(randomInt(1e6)),
   model = "Tawny 4K",
+  note,
 }) {
   const { shortName, firmware } = MODELS[model];
   const addressBytes = hash("sha1", serial).toUpperCase().match(/../g);
@@ -24,6 +25,7 @@ export function newLabel({
     code,
     model,
     firmware,
+    note,
     name: `${shortName}-${serial.slice(-4)}`,
     address: addressBytes.slice(0, 6).join(":"),
     origin: `http://${serial.toLowerCase()}.invalid`,

@@ -1,4 +1,5 @@
-const QUICK = {
+/** How fast and how well-behaved a camera is. */
+export const USUAL_TUNING = {
   advertiseMs: 250,
   connectMs: 0,
   firstConnectFailure: 0,
@@ -18,11 +19,10 @@ const QUICK = {
   clockDriftPpm: 0,
 };
 
-/** How fast and how well-behaved a camera is. `field` is as slow as real ones. */
+/** Changes to that. `field` is as slow as real ones. */
 export const PROFILES = {
-  quick: () => ({ ...QUICK }),
+  quick: () => ({}),
   field: (random) => ({
-    ...QUICK,
     advertiseMs: 1000,
     connectMs: random.integer(800, 2000),
     firstConnectFailure: 0.5,

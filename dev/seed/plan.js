@@ -129,6 +129,7 @@ export const UNPAIRED_CAMERAS = [
     code: "161803",
     habitat: "meadow",
     profile: "field",
+    note: "As slow as a real one",
     card: { files: 2500, photoBytes: 3e6 },
   },
 ];

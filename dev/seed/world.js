@@ -47,7 +47,7 @@ async function setUp(accounts, camera, plan) {
  * clone; then the camera is claimed again. What the user did to it stays.
  */
 async function ensureCamera(stack, accounts, plan, isKnownDatabase) {
-  const camera = await stack.farm.add(plan.camera);
+  const camera = await stack.farm.add({ ...plan.camera, note: plan.name });
   const record = await findRecord(
     accounts.owner,
     "camera",
@@ -93,6 +93,7 @@ export async function seed(stack, { cardDir } = {}) {
     if (!isKnownDatabase) camera.pressReset();
   }
   await chooseFirstCard(stack.farm, cardDir);
+  stack.inbox.messages.length = 0;
 
   const keptKeys = [...Object.keys(LOGINS), "userId", "deviceId"];
   await writeFile(notePath, JSON.stringify(accounts, keptKeys));

@@ -1,8 +1,9 @@
-import { join } from "node:path";
 import cors from "cors";
 import express from "express";
 import { listenOnLoopback, LOOPBACK_ORIGIN } from "../listen.js";
+import { cameraRoutes } from "./cameraRoutes.js";
 import { galleryRoutes } from "./galleryRoutes.js";
+import { pageRoutes } from "./pageRoutes.js";
 import { createPhones } from "./phones.js";
 
 /** Serves the workbench page, and lets it and the browser phones reach the simulated world. */
@@ -11,7 +12,8 @@ export async function startWorkbench({ port, config, inbox, farm, dataDir }) {
   const app = express();
 
   app.use(cors({ origin: LOOPBACK_ORIGIN, maxAge: 600 }), express.json());
-  app.use(express.static(join(import.meta.dirname, "page")));
+  app.use(pageRoutes());
+  app.use("/cameras", cameraRoutes(farm));
   app.use("/gallery", galleryRoutes(dataDir));
   app.get("/config", (request, response) => response.json(config));
   app.get("/mail", (request, response) => response.json(inbox.messages));

@@ -22,7 +22,8 @@ export default function RefusedEdit({ edit, placements }) {
       placements.length === 0 ||
       (await confirm({
         title: `Discard ${countOf(placements.length, "placement")}?`,
-        message: "Positions and notes that were not synced cannot be got back.",
+        message:
+          "The position and notes are on this phone only, and will be lost.",
         confirmLabel: "Discard",
         destructive: true,
       }));

@@ -1,3 +1,4 @@
+import { groupRefusals } from "@gloaming/modules/cloud-sync";
 import { countOf, formatAgo } from "../utils/format";
 import useCloud from "./useCloud";
 import useNow from "./useNow";
@@ -30,7 +31,7 @@ const PHASES = {
 export default function useSyncSummary() {
   const { phase, lastSyncAt, problem } = useCloud(({ status }) => status);
   const waitingCount = useCloud(({ waiting }) => waiting.length);
-  const refusedCount = useCloud(({ refused }) => refused.length);
+  const refusedCount = groupRefusals(useCloud(({ refused }) => refused)).length;
   const now = useNow();
 
   const lastSynced = lastSyncAt && formatAgo(lastSyncAt, now);

@@ -1,5 +1,6 @@
 import { codeForm } from "@gloaming/modules/rules";
 import { useState } from "react";
+import { View } from "react-native";
 import useAction from "../hooks/useAction";
 import useSchemaForm from "../hooks/useSchemaForm";
 import useServices from "../hooks/useServices";
@@ -7,6 +8,7 @@ import useToast from "../hooks/useToast";
 import useUser from "../hooks/useUser";
 import Button from "./Button";
 import CodeField from "./CodeField";
+import styles from "./EmailProof.styles";
 import FormField from "./FormField";
 import Notice from "./Notice";
 import Text from "./Text";
@@ -32,8 +34,8 @@ export default function EmailProof({ reason, onProven }) {
   });
 
   return (
-    <>
-      <Text tone="secondary">
+    <View style={styles.proof}>
+      <Text tone="secondary" style={styles.words}>
         {isSent ? `Type the 6 digits that we sent to ${email}.` : reason}
       </Text>
       {isSent && (
@@ -55,6 +57,6 @@ export default function EmailProof({ reason, onProven }) {
         busy={send.busy}
         onPress={send.run}
       />
-    </>
+    </View>
   );
 }

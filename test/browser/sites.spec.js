@@ -19,11 +19,12 @@ test("sites are created, renamed and deleted, offline too, but not while in use"
     [...(await owner.pull()).site.values()].map(({ name }) => name).sort();
   await openTab(page, "Sites");
 
-  await button(page, "Edit Oak Wood").click();
+  await button(page, "Options for Oak Wood").click();
   await button(page, "Delete site").click();
   await expect(page.getByRole("alert")).toContainText("still has cameras");
+  await button(page, "Rename").click();
   await field(page, "Site name").fill("Mill Wood");
-  await button(page, "Rename site").click();
+  await button(page, "Save name").click();
 
   await set({ airplaneMode: true });
   await button(page, "Add site").click();
@@ -37,7 +38,7 @@ test("sites are created, renamed and deleted, offline too, but not while in use"
 
   await set({ airplaneMode: false });
   await expect.poll(namesOnServer).toEqual(["Garden", "Mill Wood"]);
-  await button(page, "Edit Garden").click();
+  await button(page, "Options for Garden").click();
   await button(page, "Delete site").click();
   await answer(page, "Delete");
   await expect.poll(namesOnServer).toEqual(["Mill Wood"]);

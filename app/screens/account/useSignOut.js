@@ -31,7 +31,6 @@ export default function useSignOut() {
   return useAction(async () => {
     const unsent = describeUnsent();
     if (unsent && !(await mayLose(unsent))) return;
-    await accounts.signOut();
-    await mountPhotos.erase();
+    await accounts.signOut().finally(mountPhotos.erase);
   });
 }

@@ -1,14 +1,11 @@
-import Card from "../../components/Card";
 import CardList from "../../components/CardList";
 import EmailProof from "../../components/EmailProof";
 import EmptyState from "../../components/EmptyState";
 import OfflineNotice from "../../components/OfflineNotice";
 import Screen from "../../components/Screen";
-import Text from "../../components/Text";
 import useInvitations from "../../hooks/useInvitations";
 import useUser from "../../hooks/useUser";
 import InvitationCard from "./InvitationCard";
-import styles from "./InvitationsScreen.styles";
 
 function NoInvitations() {
   const { id, email, emailProven } = useUser();
@@ -16,14 +13,11 @@ function NoInvitations() {
 
   if (!emailProven) {
     return (
-      <Card style={styles.proof}>
-        <Text role="heading" aria-level={2} variant="heading">
-          Confirm your email
-        </Text>
+      <EmptyState icon="mail-unread-outline" title="Confirm your email">
         <EmailProof
-          reason={`A shared camera shows where it stands, so invitations appear only once you have confirmed that ${email} is yours.`}
+          reason={`Invitations to ${email} appear once you have shown that the address is yours.`}
         />
-      </Card>
+      </EmptyState>
     );
   }
   return (

@@ -21,7 +21,7 @@ export default function PlacementHistory({ placements }) {
           key={placement.id}
           icon="time-outline"
           label={titleOf(placement)}
-          detail={`Placed ${formatDay(placement.placedAt)} · Removed ${formatDay(placement.removedAt)}`}
+          detail={`Placed ${formatDay(placement.placedAt)} · Removed\u00a0${formatDay(placement.removedAt)}`}
           onPress={() => open(placement)}
         />
       ))}

@@ -1,5 +1,5 @@
 import { formatCoordinates } from "@gloaming/modules/rules";
-import { useEffect, useRef } from "react";
+import { useEffect, useRef, useState } from "react";
 import { View } from "react-native";
 import usePlatform from "../../hooks/usePlatform";
 import { colors } from "../../theme";
@@ -14,12 +14,15 @@ const toCoordinate = ({ lat, lng }) => ({ latitude: lat, longitude: lng });
 export default function PlacementMap({ pin, fix, onMove }) {
   const { isAvailable, MapView, Marker, Circle } = usePlatform().map;
   const view = useRef(null);
+  const [isReady, setIsReady] = useState(false);
   const { lat, lng } = pin;
   const isEditable = Boolean(onMove);
 
   useEffect(() => {
+    // A map drops what it is told before it is ready.
+    if (!isReady) return;
     view.current?.animateCamera({ center: toCoordinate({ lat, lng }) });
-  }, [lat, lng]);
+  }, [isReady, lat, lng]);
 
   if (!isAvailable()) return null;
 
@@ -44,6 +47,7 @@ export default function PlacementMap({ pin, fix, onMove }) {
         rotateEnabled={false}
         pitchEnabled={false}
         toolbarEnabled={false}
+        onMapReady={() => setIsReady(true)}
         onPress={move}
         style={styles.map}
       >

@@ -1,5 +1,5 @@
 import { StyleSheet } from "react-native";
-import { colors, radii } from "../../theme";
+import { colors, radii, spacing } from "../../theme";
 
 export default StyleSheet.create({
   frame: {
@@ -7,6 +7,11 @@ export default StyleSheet.create({
     overflow: "hidden",
     borderRadius: radii.card,
     backgroundColor: colors.card,
+  },
+  waiting: {
+    alignItems: "center",
+    justifyContent: "center",
+    gap: spacing.small,
   },
   map: { position: "absolute", inset: 0 },
 });

@@ -3,16 +3,16 @@ import IconButton from "../../components/IconButton";
 import Notice from "../../components/Notice";
 import Row from "../../components/Row";
 import Section from "../../components/Section";
-import Spinner from "../../components/Spinner";
 import usePlatform from "../../hooks/usePlatform";
 import CoordinateFields from "./CoordinateFields";
+import FindingPosition from "./FindingPosition";
 import { describeAccuracy } from "./placementFacts";
 import PlacementMap from "./PlacementMap";
 
 const GPS_PROBLEMS = {
   denied: {
     message:
-      "Gloaming may not use your location. Type the coordinates, or allow it in settings.",
+      "Location isn't allowed. Type the coordinates, or allow it in settings.",
     actionLabel: "Open settings",
   },
   off: {
@@ -25,27 +25,18 @@ const GPS_PROBLEMS = {
   },
 };
 
-function PositionRow({ draft: { position, gps, returnToGps } }) {
-  if (!position && !gps.problem) {
-    return (
-      <Row
-        icon="location-outline"
-        label="Finding your position…"
-        right={<Spinner />}
-      />
-    );
-  }
+function PositionRow({ position, onReset }) {
   return (
     <Row
       icon="location-outline"
-      label={position ? formatCoordinates(position) : "No position yet"}
-      detail={position && describeAccuracy(position.accuracyM)}
+      label={formatCoordinates(position)}
+      detail={describeAccuracy(position.accuracyM)}
       right={
         <IconButton
           icon="locate"
           tone="accent"
           label="Use my position"
-          onPress={returnToGps}
+          onPress={onReset}
         />
       }
     />
@@ -55,6 +46,7 @@ function PositionRow({ draft: { position, gps, returnToGps } }) {
 export default function PositionField({ draft }) {
   const { systemSettings } = usePlatform();
   const { position, gps, hasMap, isTyping } = draft;
+  const isSearching = !position && !gps.problem;
   const isMapShown = hasMap && Boolean(position);
 
   // The fields come first, so that they stay put when typing brings up the map.
@@ -65,6 +57,7 @@ export default function PositionField({ draft }) {
         onAction={() => systemSettings.open()}
       />
       {isTyping && <CoordinateFields draft={draft} />}
+      {isSearching && !isTyping && <FindingPosition />}
       {isMapShown && (
         <PlacementMap pin={position} fix={gps.fix} onMove={draft.dropPin} />
       )}
@@ -73,7 +66,18 @@ export default function PositionField({ draft }) {
           isMapShown && "Tap the map, or hold and drag the pin, to move it."
         }
       >
-        <PositionRow draft={draft} />
+        {position && (
+          <PositionRow position={position} onReset={draft.returnToGps} />
+        )}
+        {!position && isTyping && (
+          <Row
+            icon="locate-outline"
+            label="Use my position"
+            detail={isSearching && "The GPS is searching…"}
+            right={null}
+            onPress={draft.returnToGps}
+          />
+        )}
         {!isTyping && (
           <Row
             icon="keypad-outline"

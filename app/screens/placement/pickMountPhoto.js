@@ -9,8 +9,10 @@ import {
 const LONGEST_SIDE = 1600;
 const AS_JPEG = { format: SaveFormat.JPEG, compress: 0.75 };
 
-async function shrink({ uri, width, height }) {
+async function shrink(uri) {
   const editor = ImageManipulator.manipulate(uri);
+  // The picker gives a size of zero for some sources, so the photo is measured.
+  const { width, height } = await editor.renderAsync();
   if (Math.max(width, height) > LONGEST_SIDE) {
     editor.resize({ [width > height ? "width" : "height"]: LONGEST_SIDE });
   }
@@ -22,7 +24,7 @@ async function shrink({ uri, width, height }) {
 async function pickWith(launch) {
   try {
     const { canceled, assets } = await launch({ mediaTypes: ["images"] });
-    return canceled ? null : await shrink(assets[0]);
+    return canceled ? null : await shrink(assets[0].uri);
   } catch (cause) {
     throw new Failure(
       "unreadable",
@@ -39,7 +41,7 @@ export async function takeMountPhoto() {
   if (!granted) {
     throw new Failure(
       "cameraDenied",
-      "Gloaming may not use this phone's camera. Allow it in settings, or choose a photo.",
+      "Gloaming isn't allowed to use this phone's camera. Allow it in settings, or choose a photo.",
     );
   }
   return pickWith(launchCameraAsync);

@@ -1,12 +1,12 @@
 import { format } from "date-fns";
 import { formatCount } from "../../utils/format";
 
-export const formatDay = (time) => format(time, "d MMM yyyy");
+export const formatDay = (time) => format(time, "d\u00a0MMM\u00a0yyyy");
 
 export const describeAccuracy = (accuracyM) =>
   accuracyM ? `Within ${formatCount(Math.ceil(accuracyM))} m` : "Set by hand";
 
-export function factsOf({ placedAt, removedAt, accuracyM }, placer) {
+export function factsOf({ placedAt, removedAt, accuracyM }) {
   return [
     { icon: "calendar-outline", label: "Placed", value: formatDay(placedAt) },
     {
@@ -19,6 +19,5 @@ export function factsOf({ placedAt, removedAt, accuracyM }, placer) {
       label: "Accuracy",
       value: describeAccuracy(accuracyM),
     },
-    { icon: "person-outline", label: "Placed by", value: placer?.name },
   ].filter(({ value }) => value);
 }

@@ -5,14 +5,14 @@ import MemberSheet from "./MemberSheet";
 
 export default function MemberRow({ member }) {
   const [isOpen, setIsOpen] = useState(false);
+  const role = capitalise(member.role);
 
   return (
     <>
       <Row
         icon="person-circle-outline"
         label={member.name}
-        detail={member.displayName && member.email}
-        value={capitalise(member.role)}
+        detail={member.displayName ? `${role} · ${member.email}` : role}
         onPress={member.role === "owner" ? undefined : () => setIsOpen(true)}
       />
       {isOpen && (

@@ -35,7 +35,7 @@ export default function SharingScreen({ route }) {
       {hasUndeliveredRevocations(camera) && (
         <Notice
           icon="time-outline"
-          message="The camera has not heard about removed access yet, so those phones still work beside it. It finds out when you or another member next connects."
+          message="The camera has not heard that you took access away, so it still obeys those phones. Connect to it, or have a member connect, to tell it."
         />
       )}
       <Section

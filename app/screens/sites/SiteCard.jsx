@@ -11,7 +11,7 @@ function describe({ cameraCount, mine }) {
   return mine ? cameras : `${cameras} · Shared with you`;
 }
 
-export default function SiteCard({ site, onEdit }) {
+export default function SiteCard({ site, onMenu }) {
   const navigation = useNavigation();
 
   return (
@@ -27,8 +27,8 @@ export default function SiteCard({ site, onEdit }) {
       {site.mine && (
         <IconButton
           icon="ellipsis-horizontal"
-          label={`Edit ${site.name}`}
-          onPress={onEdit}
+          label={`Options for ${site.name}`}
+          onPress={onMenu}
         />
       )}
     </Card>

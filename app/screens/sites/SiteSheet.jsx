@@ -4,9 +4,8 @@ import FormSheet from "../../components/FormSheet";
 import Notice from "../../components/Notice";
 import useSchemaForm from "../../hooks/useSchemaForm";
 import useServices from "../../hooks/useServices";
-import DeleteSite from "./DeleteSite";
 
-/** Renames or deletes a site, or adds one when `site` has no id. */
+/** Renames a site, or adds one when `site` has no id. */
 export default function SiteSheet({ site, onClose }) {
   const { cloud } = useServices();
   const form = useSchemaForm(siteForm, { name: site.name });
@@ -19,9 +18,9 @@ export default function SiteSheet({ site, onClose }) {
 
   return (
     <FormSheet
-      title={isNew ? "New site" : "Edit site"}
+      title={isNew ? "New site" : "Rename site"}
       form={form}
-      submitLabel={isNew ? "Create site" : "Rename site"}
+      submitLabel={isNew ? "Create site" : "Save name"}
       onSubmit={save}
       onClose={onClose}
     >
@@ -29,11 +28,10 @@ export default function SiteSheet({ site, onClose }) {
         control={form.control}
         name="name"
         label="Site name"
-        autoFocus={isNew}
+        autoFocus
         onSubmitEditing={save}
       />
       <Notice tone="danger" message={form.formState.errors.root?.message} />
-      {!isNew && <DeleteSite site={site} onDeleted={onClose} />}
     </FormSheet>
   );
 }

@@ -7,6 +7,7 @@ import RefusedEdits from "../../components/RefusedEdits";
 import Screen from "../../components/Screen";
 import useSites from "../../hooks/useSites";
 import SiteCard from "./SiteCard";
+import SiteMenu from "./SiteMenu";
 import SiteSheet from "./SiteSheet";
 
 const NEW_SITE = { id: null, name: "" };
@@ -14,12 +15,19 @@ const NEW_SITE = { id: null, name: "" };
 export default function SitesScreen() {
   const sites = useSites();
   const [edited, setEdited] = useState(null);
+  const [menuId, setMenuId] = useState(null);
+  const inMenu = sites.find(({ id }) => id === menuId);
   const isEmpty = sites.length === 0;
   const add = {
     icon: "add",
     label: "Add site",
     onPress: () => setEdited(NEW_SITE),
   };
+
+  function rename() {
+    setEdited(inMenu);
+    setMenuId(null);
+  }
 
   return (
     <>
@@ -44,7 +52,7 @@ export default function SitesScreen() {
           <CardList
             records={sites}
             renderCard={(site) => (
-              <SiteCard site={site} onEdit={() => setEdited(site)} />
+              <SiteCard site={site} onMenu={() => setMenuId(site.id)} />
             )}
           >
             <OfflineNotice consequence="Your changes are kept, and sent later." />
@@ -52,6 +60,13 @@ export default function SitesScreen() {
           </CardList>
         )}
       </Screen>
+      {inMenu && (
+        <SiteMenu
+          site={inMenu}
+          onRename={rename}
+          onClose={() => setMenuId(null)}
+        />
+      )}
       {edited && <SiteSheet site={edited} onClose={() => setEdited(null)} />}
     </>
   );

@@ -10,6 +10,7 @@ export default function MapView({
   ref,
   initialRegion,
   scrollEnabled = true,
+  onMapReady,
   onPress,
   style,
   children,
@@ -23,8 +24,13 @@ export default function MapView({
   );
 
   useImperativeHandle(ref, () => ({
-    animateCamera: (camera) => setCentre(camera.center),
+    animateCamera: (camera) => height > 0 && setCentre(camera.center),
   }));
+
+  function layOut({ nativeEvent }) {
+    setSize(nativeEvent.layout);
+    onMapReady?.();
+  }
 
   function press({ currentTarget, clientX, clientY }) {
     const frame = currentTarget.getBoundingClientRect();
@@ -42,7 +48,7 @@ export default function MapView({
   const corner = { x: -width / 2 - offset.x, y: -height / 2 - offset.y };
 
   return (
-    <View style={style} onLayout={(event) => setSize(event.nativeEvent.layout)}>
+    <View style={style} onLayout={layOut}>
       {height > 0 && (
         <svg
           width={width}

@@ -1,17 +1,14 @@
 import Notice from "../../components/Notice";
 import Row from "../../components/Row";
 import Section from "../../components/Section";
+import Sheet from "../../components/Sheet";
 import useAction from "../../hooks/useAction";
 import useConfirm from "../../hooks/useConfirm";
 import useServices from "../../hooks/useServices";
-import useSites from "../../hooks/useSites";
 
-export default function DeleteSite({ site, onDeleted }) {
+export default function SiteMenu({ site, onRename, onClose }) {
   const { cloud } = useServices();
   const confirm = useConfirm();
-  const isInUse = useSites().some(
-    ({ id, cameraCount }) => id === site.id && cameraCount > 0,
-  );
   const question = {
     title: `Delete ${site.name}?`,
     message: "It has no cameras, so only its name is lost.",
@@ -21,14 +18,15 @@ export default function DeleteSite({ site, onDeleted }) {
 
   const deletion = useAction(async () => {
     // A site in use is refused with the reason, so there is nothing to confirm.
-    if (!isInUse && !(await confirm(question))) return;
+    if (site.cameraCount === 0 && !(await confirm(question))) return;
     await cloud.removeSite(site.id);
-    onDeleted();
+    onClose();
   });
 
   return (
-    <>
+    <Sheet visible title={site.name} onClose={onClose}>
       <Section>
+        <Row icon="create-outline" label="Rename" onPress={onRename} />
         <Row
           icon="trash-outline"
           tone="danger"
@@ -38,6 +36,6 @@ export default function DeleteSite({ site, onDeleted }) {
         />
       </Section>
       <Notice tone="danger" message={deletion.error?.message} />
-    </>
+    </Sheet>
   );
 }

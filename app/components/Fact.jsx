@@ -7,7 +7,7 @@ import Text from "./Text";
 export default function Fact({ icon, label, value }) {
   return (
     <View accessible style={styles.fact}>
-      <Icon name={icon} />
+      <Icon name={icon} style={styles.icon} />
       <View style={styles.words}>
         <Text variant="secondary">{label}</Text>
         <Text selectable>{value}</Text>

@@ -3,12 +3,13 @@ import { spacing } from "../theme";
 
 export default StyleSheet.create({
   fact: {
-    width: "50%",
+    flexBasis: "50%",
+    flexGrow: 1,
     flexDirection: "row",
-    alignItems: "center",
     gap: spacing.small,
     paddingVertical: spacing.gap,
     paddingRight: spacing.gap,
   },
+  icon: { marginTop: spacing.small },
   words: { flex: 1 },
 });

@@ -24,19 +24,18 @@ export default function Row({
     <Frame style={[styles.row, style]} {...props}>
       {icon && <Icon name={icon} size={22} tone={tone} />}
       <View style={styles.words}>
-        <Text tone={tone}>{label}</Text>
+        <View style={styles.line}>
+          <Text tone={tone} style={styles.text}>
+            {label}
+          </Text>
+          {Boolean(value) && (
+            <Text variant="secondary" tone={valueTone} style={styles.text}>
+              {value}
+            </Text>
+          )}
+        </View>
         {Boolean(detail) && <Text variant="secondary">{detail}</Text>}
       </View>
-      {Boolean(value) && (
-        <Text
-          variant="secondary"
-          tone={valueTone}
-          numberOfLines={2}
-          style={styles.value}
-        >
-          {value}
-        </Text>
-      )}
       {right === undefined ? chevron : right}
     </Frame>
   );

@@ -11,5 +11,13 @@ export default StyleSheet.create({
     paddingVertical: spacing.small,
   },
   words: { flex: 1, gap: 2 },
-  value: { maxWidth: "50%", textAlign: "right" },
+  // A value that does not fit beside its label drops below it.
+  line: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: spacing.small,
+  },
+  text: { maxWidth: "100%" },
 });

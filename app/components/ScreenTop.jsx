@@ -1,54 +1,62 @@
 import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
 import { View } from "react-native";
+import { TAP_SIZE } from "../theme";
 import IconButton from "./IconButton";
 import styles from "./ScreenTop.styles";
 import Text from "./Text";
 
-function Back({ onBack }) {
-  const navigation = useNavigation();
+function PageTitle({ title, right }) {
   return (
-    <IconButton
-      icon="chevron-back"
-      label="Back"
-      onPress={onBack ?? (() => navigation.goBack())}
-    />
+    <View style={styles.page}>
+      <Text role="heading" variant="title">
+        {title}
+      </Text>
+      {right}
+    </View>
   );
 }
 
-/** A tab's large title, or a stacked screen's bar with its way back. */
-export default function ScreenTop({ title, subtitle, large, right, onBack }) {
-  if (large) {
-    return (
-      <View style={styles.page}>
-        <Text role="heading" variant="title">
-          {title}
-        </Text>
-        {right}
-      </View>
-    );
-  }
+function Bar({ title, subtitle, right, onBack }) {
+  const navigation = useNavigation();
+  // Both ends are equally wide, so that the title is in the middle.
+  const [endWidth, setEndWidth] = useState(TAP_SIZE);
 
   return (
     <View style={styles.bar}>
-      <View style={styles.start}>
-        <Back onBack={onBack} />
+      <View style={{ minWidth: endWidth }}>
+        <IconButton
+          icon="chevron-back"
+          label="Back"
+          onPress={onBack ?? (() => navigation.goBack())}
+        />
       </View>
       <View style={styles.titles}>
         <Text
           role="heading"
           variant="heading"
-          numberOfLines={1}
+          numberOfLines={2}
           style={styles.centred}
         >
           {title}
         </Text>
         {Boolean(subtitle) && (
-          <Text variant="secondary" numberOfLines={1} style={styles.centred}>
+          <Text variant="secondary" numberOfLines={2} style={styles.centred}>
             {subtitle}
           </Text>
         )}
       </View>
-      <View style={styles.end}>{right}</View>
+      <View
+        style={styles.end}
+        onLayout={({ nativeEvent }) => setEndWidth(nativeEvent.layout.width)}
+      >
+        {right}
+      </View>
     </View>
   );
+}
+
+/** A tab's large title, or a stacked screen's bar with its way back. */
+export default function ScreenTop({ large, ...props }) {
+  return large ? <PageTitle {...props} /> : <Bar {...props} />;
 }

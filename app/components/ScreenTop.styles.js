@@ -4,7 +4,7 @@ import { contentColumn, spacing, TAP_SIZE } from "../theme";
 export default StyleSheet.create({
   page: {
     ...contentColumn,
-    minHeight: 58,
+    minHeight: 66,
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
@@ -12,6 +12,7 @@ export default StyleSheet.create({
     gap: spacing.tiny,
     paddingHorizontal: spacing.gutter,
     paddingTop: spacing.gutter,
+    paddingBottom: spacing.gap,
   },
   bar: {
     minHeight: 58,
@@ -19,11 +20,9 @@ export default StyleSheet.create({
     alignItems: "center",
     paddingHorizontal: spacing.tiny,
   },
-  start: { flexGrow: 1, minWidth: TAP_SIZE },
-  titles: { flexShrink: 1 },
+  titles: { flex: 1 },
   centred: { textAlign: "center" },
   end: {
-    flexGrow: 1,
     minWidth: TAP_SIZE,
     flexDirection: "row",
     alignItems: "center",

@@ -26,6 +26,8 @@ export default function CameraFilters({ filter }) {
       {total > 0 && sites.length > 0 && (
         <FlatList
           horizontal
+          style={styles.sites}
+          contentContainerStyle={styles.pills}
           role="radiogroup"
           aria-label="Site"
           data={[ALL_SITES, ...sites]}

@@ -6,6 +6,7 @@ export default StyleSheet.create({
     ...contentColumn,
     flexDirection: "row",
     alignItems: "center",
+    marginTop: -spacing.gap,
     paddingLeft: spacing.gutter,
     paddingRight: spacing.tiny,
   },

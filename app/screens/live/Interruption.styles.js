@@ -2,12 +2,13 @@ import { StyleSheet } from "react-native";
 import { spacing } from "../../theme";
 
 export default StyleSheet.create({
-  failure: { flexGrow: 1 },
-  waiting: {
-    flex: 1,
+  centred: {
+    flexGrow: 1,
     alignItems: "center",
     justifyContent: "center",
     gap: spacing.gap,
-    pointerEvents: "none",
+    padding: spacing.gutter,
   },
+  words: { maxWidth: 340, textAlign: "center" },
+  action: { minWidth: 200, marginTop: spacing.small },
 });

@@ -16,7 +16,7 @@ export default function LiveViewScreen({ route }) {
   const isWatching = link.wifi === "connected" || (wasWatching && canRecover);
   if (isWatching !== wasWatching) setWasWatching(isWatching);
 
-  if (isWatching) return <Viewfinder camera={camera} />;
+  if (isWatching) return <Viewfinder camera={camera} link={link} />;
   return (
     <Screen title="Live view" subtitle={camera.name} scroll={false}>
       <WifiNeeded cameraId={cameraId} purpose="to watch live" />

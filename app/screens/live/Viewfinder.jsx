@@ -10,7 +10,7 @@ import useLiveView from "./useLiveView";
 import styles from "./Viewfinder.styles";
 import ViewfinderTop from "./ViewfinderTop";
 
-export default function Viewfinder({ camera }) {
+export default function Viewfinder({ camera, link }) {
   const { WebView } = usePlatform();
   const { page, picture, phase, retry, tryAgain } = useLiveView();
   const [isZoomed, setIsZoomed] = useState(false);
@@ -43,7 +43,12 @@ export default function Viewfinder({ camera }) {
             inOneLine={isSideways}
           />
           {!isLive && (
-            <Interruption phase={phase} retry={retry} onTryAgain={tryAgain} />
+            <Interruption
+              phase={phase}
+              retry={retry}
+              link={link}
+              onTryAgain={tryAgain}
+            />
           )}
           {isLive && !isSideways && !isZoomed && (
             <Text variant="secondary" style={styles.hint}>

@@ -23,12 +23,9 @@ export default function SettingField({ setting, field, isFirst, ...control }) {
     <View
       role="group"
       aria-label={setting.label}
-      style={[
-        styles.field,
-        !isFirst && styles.divided,
-        isInTrouble && styles.inTrouble,
-      ]}
+      style={[styles.field, !isFirst && styles.divided]}
     >
+      {isInTrouble && <View style={styles.inTrouble} />}
       <View style={styles.words}>
         <View style={styles.heading}>
           <Text variant="strong" tone={isInTrouble ? "danger" : "text"}>

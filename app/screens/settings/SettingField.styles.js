@@ -1,5 +1,5 @@
 import { StyleSheet } from "react-native";
-import { colors, spacing } from "../../theme";
+import { colors, radii, spacing } from "../../theme";
 
 export default StyleSheet.create({
   field: { gap: spacing.small, padding: spacing.gutter },
@@ -7,7 +7,13 @@ export default StyleSheet.create({
     borderTopColor: colors.line,
     borderTopWidth: StyleSheet.hairlineWidth,
   },
-  inTrouble: { backgroundColor: colors.dangerWash },
+  inTrouble: {
+    position: "absolute",
+    inset: spacing.tiny,
+    borderRadius: radii.field,
+    borderColor: colors.danger,
+    borderWidth: 1,
+  },
   words: { gap: 2 },
   heading: {
     flexDirection: "row",

@@ -42,6 +42,7 @@ export default function SliderControl({
         aria-valuemax={stops.length}
         aria-valuenow={position}
         aria-valuetext={setting.describe(value)}
+        // The native slider does not read aria props.
         accessibilityValue={{ text: setting.describe(value) }}
         minimumValue={1}
         maximumValue={stops.length}

@@ -38,13 +38,19 @@ async function watch(t, camera) {
   return { ...scene, view, state, wait, nextPage, post, showFrame, countPages };
 }
 
-test("latency leaves out the camera's clock error, also after the clock is set", async (t) => {
+test("latency leaves out the camera's clock error", async (t) => {
   const live = await watch(t, { clockOffsetMs: HOUR_MS });
   live.showFrame(40 - HOUR_MS);
   assert.equal(live.state().picture.latencyMs, 40);
+});
 
+test("old frames are never called live, and a clock that was set is measured again", async (t) => {
+  const live = await watch(t, { clockOffsetMs: HOUR_MS });
   live.camera.setClockOffset(0);
-  await live.link.refreshStatus();
+  live.showFrame(55);
+  await live.nextPage();
+  assert.equal(live.state().phase, "reconnecting");
+
   live.showFrame(55);
   assert.equal(live.state().picture.latencyMs, 55);
 });

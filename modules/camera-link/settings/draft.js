@@ -67,7 +67,8 @@ function withHeldValue(draft, key, held) {
     const wasInDoubt = draft.results[key]?.state === "unconfirmed";
     return wasInDoubt ? withResult(draft, key, "unsent") : {};
   }
-  return held.version === draft.held.version
+  const wasJustApplied = draft.results[key]?.state === "applied";
+  return wasJustApplied && held.version === draft.held.version
     ? withRefusal(draft, key, NOT_KEPT)
     : withResult(draft, key, "changedElsewhere");
 }

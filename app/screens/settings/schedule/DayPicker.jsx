@@ -1,13 +1,17 @@
 import { WEEK } from "@gloaming/modules/rules";
 import { useController } from "react-hook-form";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import FieldError from "../../../components/FieldError";
 import Pill from "../../../components/Pill";
 import styles from "./DayPicker.styles";
 
+/** Seven thumb-sized days fit in one line on a screen this wide. */
+const ONE_LINE_WIDTH = 360;
+
 export default function DayPicker({ control }) {
   const { field, fieldState } = useController({ control, name: "days" });
   const { value: days, onChange } = field;
+  const isNarrow = useWindowDimensions().width < ONE_LINE_WIDTH;
 
   const toggle = (day) =>
     onChange(
@@ -28,6 +32,7 @@ export default function DayPicker({ control }) {
             selected={days.includes(day)}
             label={short}
             onPress={() => toggle(day)}
+            style={[styles.day, isNarrow && styles.dayOfFour]}
           />
         ))}
       </View>

@@ -2,6 +2,7 @@ import { StyleSheet } from "react-native";
 import { colors } from "../../../theme";
 
 const DAY_NAME_WIDTH = 34;
+const HOUR_MARK_WIDTH = 14;
 const BAR = { height: 9, borderRadius: 3 };
 
 export default StyleSheet.create({
@@ -18,6 +19,7 @@ export default StyleSheet.create({
   hours: {
     flexDirection: "row",
     justifyContent: "space-between",
-    marginLeft: DAY_NAME_WIDTH,
+    marginLeft: DAY_NAME_WIDTH - HOUR_MARK_WIDTH / 2,
+    marginRight: -HOUR_MARK_WIDTH / 2,
   },
 });

@@ -1,4 +1,5 @@
 import pLimit from "p-limit";
+import { shallow } from "zustand/vanilla/shallow";
 import { Failure } from "../../transport/index.js";
 import { storageKeys } from "../local/keys.js";
 import { createQueue } from "../local/queue.js";
@@ -15,6 +16,9 @@ import { createOverlay } from "./overlay.js";
 // Most of a large account, and not on the Camera list.
 const LATE_KINDS = ["settings", "placement"];
 const EARLY_KINDS = ROW_KINDS.filter((kind) => !LATE_KINDS.includes(kind));
+
+/** A list that keeps its identity redraws nothing. */
+const unlessSame = (next, shown) => (shallow(next, shown) ? shown : next);
 
 /**
  * Holds the confirmed rows and the queue, changes them one step at a time, and
@@ -35,12 +39,12 @@ export function createLedger({ storage, session, store }) {
       if (!skipped.has(entry)) overlay.apply(entry);
     }
     const entries = queue.all().filter((entry) => !isReport(entry));
-    store.setState({
+    store.setState((state) => ({
       rows: overlay.rows(),
-      waiting: entries.filter(isWaiting),
-      refused: entries.filter(isRefused),
+      waiting: unlessSame(entries.filter(isWaiting), state.waiting),
+      refused: unlessSame(entries.filter(isRefused), state.refused),
       ...flags,
-    });
+    }));
   }
 
   async function open() {

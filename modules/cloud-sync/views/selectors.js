@@ -56,12 +56,11 @@ export function createSelectors(userId) {
     return own?.role ?? "viewer";
   }
 
-  const describeCamera = ({ rows, waiting, refused }, camera) =>
+  const describeCamera = ({ rows, waiting }, camera) =>
     decorate(camera, {
       role: roleOn(camera, rows.membership),
       siteName: rows.site.get(camera.siteId)?.name ?? null,
       waiting: rowsWhere(waiting, "cameraId", camera.id).length > 0,
-      refused: rowsWhere(refused, "cameraId", camera.id).length > 0,
     });
 
   const describeSite = ({ rows }, site) =>
@@ -81,7 +80,7 @@ export function createSelectors(userId) {
       return camera && describeCamera(state, camera);
     },
     cameras: remember(
-      ({ rows, waiting, refused }) => [rows, waiting, refused],
+      ({ rows, waiting }) => [rows.camera, rows.site, rows.membership, waiting],
       listOf("camera", describeCamera),
     ),
     sites: remember(

@@ -6,6 +6,7 @@ import { plainly } from "./failures.js";
 import { createBrowser } from "./listing/browser.js";
 import { createIndexes } from "./listing/indexes.js";
 import { createSummaries } from "./listing/summaries.js";
+import { createView } from "./listing/view.js";
 import { createManager } from "./manage/manager.js";
 import { createCaches } from "./pictures/caches.js";
 import { createOriginals } from "./pictures/originals.js";
@@ -38,10 +39,10 @@ function assemble({ platform, link, cloud }) {
 }
 
 function createCard(cameraId, parts) {
-  const browser = createBrowser(cameraId, parts);
+  const view = createView(parts);
   return {
-    ...pick(browser, ["store", "open", "refresh", "markSeen"]),
-    ...mapValues(createManager(cameraId, browser, parts), plainly),
+    ...createBrowser(cameraId, view, parts),
+    ...mapValues(createManager(cameraId, view, parts), plainly),
   };
 }
 
@@ -89,11 +90,11 @@ export function createSdCard(services) {
       indexes.flush(),
       caches.flush(),
     ]);
-    await parts.files.close();
   }
 
   async function erase() {
     await stop();
+    await parts.files.close();
     for (const folder of Object.values(parts.folders)) {
       await platform.files.removeFolder(folder);
     }

@@ -232,7 +232,7 @@ fieldTest(
       await field.look();
     }
 
-    assert.equal(pathsWith(field, "/indexes/").length, 4);
+    assert.equal(pathsWith(field, ".opening.").length, 4);
   },
 );
 

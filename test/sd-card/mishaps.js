@@ -67,10 +67,10 @@ export const MISHAPS = {
   cancel: ({ downloads, cameraId }) => downloads.cancel(cameraId),
   saveNew: (field) => attempt(field.queueAll()),
 
-  moveToGallery({ sdCard: { saved } }, number) {
-    return attempt(
-      saved.moveToGallery(pickSome(saved.store.getState().kept, number)),
-    );
+  moveToGallery({ sdCard: { saved }, movedByUser }, number) {
+    const copies = pickSome(saved.store.getState().kept, number);
+    copies.forEach(({ savedName }) => movedByUser.add(savedName));
+    return attempt(saved.moveToGallery(copies));
   },
 
   // It asks for every file, so the module alone stands between the user and a loss.

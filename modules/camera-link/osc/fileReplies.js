@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { count, storageId } from "./replies.js";
+import { bytes, count, storageId } from "./replies.js";
 
 const UNKNOWN_TIME = "1970-01-01T00:00:00+00:00";
 const OSC_TIME = /^(\d{4}):(\d\d):(\d\d) (\d\d:\d\d:\d\d[+-]\d\d:\d\d)$/;
@@ -19,7 +19,7 @@ const entry = z
   .object({
     _fileId: fileId,
     _fileType: z.enum(Object.keys(TYPES)),
-    size: count,
+    size: bytes,
     name: z.string().min(1).max(255).catch("Unnamed"),
     _folder: z.string().max(1024).catch(""),
     dateTimeZone: takenAt,

@@ -4,7 +4,7 @@ import { failure } from "../failures.js";
 const PETABYTE = 1e15;
 
 export const count = z.int32().nonnegative();
-const bytes = z.int().min(0).max(PETABYTE);
+export const bytes = z.int().min(0).max(PETABYTE);
 const label = z.string().min(1).max(64);
 export const storageId = label.regex(/^[a-z0-9]+$/i);
 

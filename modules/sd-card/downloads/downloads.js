@@ -142,6 +142,12 @@ export function createDownloads(parts) {
     update();
   }
 
+  async function start() {
+    runner.start();
+    await batches.load();
+    update();
+  }
+
   async function stop() {
     const stopped = runner.stop();
     lifeline.update({ isSaving: false, isWanted: false });
@@ -152,11 +158,11 @@ export function createDownloads(parts) {
   return {
     store,
     update,
+    start,
     stop,
     plan,
     stateOf,
     retryFailed,
-    start: () => batches.load().then(update),
     add: (...args) => inOrder(add, ...args),
     cancel: (cameraId) => inOrder(cancel, cameraId),
     dismiss: (cameraId) => inOrder(dismiss, cameraId),

@@ -11,7 +11,7 @@ export function createRunner(parts, batches, listeners) {
   const { files, slot, speedometer } = parts;
   const saveFile = createFileSaver(parts);
   const tasks = new Map();
-  let isStopped = false;
+  let isStopped = true;
 
   /** The jobs of a batch that could be worked on. Its card may be in any camera. */
   function readyIn(batch) {
@@ -100,6 +100,10 @@ export function createRunner(parts, batches, listeners) {
       [...tasks.values()].filter(
         (task) => task.batch === batch && !task.signal.aborted,
       ),
+
+    start() {
+      isStopped = false;
+    },
 
     stop() {
       isStopped = true;

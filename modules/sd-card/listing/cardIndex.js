@@ -1,3 +1,4 @@
+import { xor } from "es-toolkit/array";
 import { ignore } from "../../camera-link/index.js";
 import { packFile, toFile, unpackFile } from "../file.js";
 import { createJournal } from "../storage/journal.js";
@@ -5,7 +6,9 @@ import { createJournal } from "../storage/journal.js";
 // Shares the files' journal, so it is never stored ahead of the page that it counts.
 const COVERAGE = "coverage";
 const NOTHING_LISTED = { topId: 0, gaps: [] };
+const OPENING_FILES = 200;
 
+const byNewest = (a, b) => b.id - a.id;
 const isFile = (value) => "key" in value;
 const codec = {
   pack: (value) => (isFile(value) ? packFile(value) : value),
@@ -15,9 +18,11 @@ const codec = {
 /**
  * What this phone knows of one card: every file up to `topId`, but for the
  * `gaps` (each `{afterId, beforeId}`, newest first) that no page has covered yet.
+ * The newest files are also stored apart, as an opening to show while the rest is read.
  */
-export function createCardIndex(files, path, storageId) {
-  const journal = createJournal(files, path, codec);
+export function createCardIndex(files, pathStem, storageId) {
+  const journal = createJournal(files, `${pathStem}.jsonl`, codec);
+  const opening = createJournal(files, `${pathStem}.opening.jsonl`, codec);
   const { entries } = journal;
 
   const coverage = () => entries.get(COVERAGE) ?? NOTHING_LISTED;
@@ -54,17 +59,33 @@ export function createCardIndex(files, path, storageId) {
     );
   }
 
+  async function loadOpening() {
+    await opening.load();
+    return [...opening.entries.values()].sort(byNewest);
+  }
+
+  function setOpening(newestFirst) {
+    const wanted = newestFirst.slice(0, OPENING_FILES).map(({ id }) => id);
+    const changedIds = xor(wanted, [...opening.entries.keys()]);
+    const toChange = (id) => [
+      id,
+      opening.entries.has(id) ? null : entries.get(id),
+    ];
+    opening.change(changedIds.map(toChange)).catch(ignore);
+  }
+
   return {
     storageId,
+    loadOpening,
+    setOpening,
     load: journal.load,
-    flush: journal.flush,
-    clear: journal.clear,
+    flush: () => Promise.all([journal.flush(), opening.flush()]),
+    clear: () => Promise.all([journal.clear(), opening.clear()]),
     coverage,
     addPage,
     mostUnlisted,
     remove: (ids) => journal.remove(ids).catch(ignore),
     count: () => entries.size - Number(entries.has(COVERAGE)),
-    newestFirst: () =>
-      [...entries.values()].filter(isFile).sort((a, b) => b.id - a.id),
+    newestFirst: () => [...entries.values()].filter(isFile).sort(byNewest),
   };
 }

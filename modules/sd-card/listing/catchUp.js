@@ -9,7 +9,7 @@ export async function catchUp(index, remote, { signal, onPage }) {
     const page = await remote.list(bounds, { priority, signal });
     if (page.storageId !== index.storageId) throw linkFailure("wrongCard");
     index.addPage(bounds, page);
-    onPage(page, { isNewest: !bounds.beforeId });
+    onPage({ isNewest: !bounds.beforeId });
     return page;
   }
 

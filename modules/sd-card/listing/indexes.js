@@ -4,8 +4,7 @@ import { createCardIndex } from "./cardIndex.js";
 export function createIndexes({ files, folders }) {
   const held = new Map();
 
-  const pathOf = (storageId) =>
-    `${folders.documents}/indexes/${storageId}.jsonl`;
+  const pathOf = (storageId) => `${folders.documents}/indexes/${storageId}`;
 
   function unloadIdle() {
     for (const [storageId, { users }] of held) {
@@ -38,6 +37,7 @@ export function createIndexes({ files, folders }) {
 
   return {
     hold,
+    borrow,
     withLoaded: (storageId, work) =>
       borrow(storageId, (index) => index.load().then(() => work(index))),
     erase: (storageId) => borrow(storageId, (index) => index.clear()),

@@ -6,7 +6,13 @@ import { loadOnce } from "../timing.js";
 
 // A format looks just like a swap, so the indexes of a camera's older cards are let go.
 const CARDS_PER_CAMERA = 4;
-const UNKNOWN_CARD = { seenId: 0, newCount: 0, latest: null, listedAt: null };
+const UNKNOWN_CARD = {
+  fileCount: 0,
+  seenId: 0,
+  newCount: 0,
+  latest: null,
+  listedAt: null,
+};
 
 /** The few facts about each card that lists and dashboards need, kept apart from its index. */
 export function createSummaries({ files, folders, slot, indexes }) {
@@ -64,6 +70,9 @@ export function createSummaries({ files, folders, slot, indexes }) {
   function estimate({ storageId, fileCount, newestFileId }) {
     const { seenId, latest } = ofCard(storageId);
     return {
+      fileCount,
+      newestFileId,
+      isExact: fileCount === 0,
       newCount: Math.min(fileCount, Math.max(0, newestFileId - seenId)),
       latest: latest?.id <= newestFileId ? latest : null,
     };
@@ -92,9 +101,9 @@ export function createSummaries({ files, folders, slot, indexes }) {
 
     noteInserted(card);
     const { storageId, fileCount, newestFileId } = card;
-    const contents = `${fileCount} up to ${newestFileId}`;
-    if (ofCard(storageId).contents !== contents) {
-      note(storageId, { ...estimate(card), contents, isExact: !fileCount });
+    const known = ofCard(storageId);
+    if (known.fileCount !== fileCount || known.newestFileId !== newestFileId) {
+      note(storageId, estimate(card));
     }
     if (!card.hasWifi || ofCard(storageId).isExact) return;
 
@@ -116,7 +125,8 @@ export function createSummaries({ files, folders, slot, indexes }) {
     update,
     ofCard,
     markSeen,
-    markListed: (storageId, listedAt) => note(storageId, { listedAt }),
+    markListed: (storageId) =>
+      note(storageId, { listedAt: new Date().toISOString() }),
     lastCardIn: (cameraId) => cardsOf(cameraId)[0] ?? null,
     forgetCard: (cameraId, storageId) =>
       setCards(cameraId, cardsBesides(cameraId, storageId)),

@@ -4,7 +4,7 @@ import { failure } from "../failures.js";
 import { deleteFromCard, failedFor } from "./deleteFiles.js";
 
 /** Everything that takes files off one camera's card. */
-export function createManager(cameraId, browser, parts) {
+export function createManager(cameraId, view, parts) {
   const { link, slot, indexes, summaries, saved, downloads, cameraOf } = parts;
 
   function requireRight(action) {
@@ -26,7 +26,7 @@ export function createManager(cameraId, browser, parts) {
       onProgress,
     });
     await link.refreshStatus().catch(ignore);
-    browser.showContents();
+    view.showIndex();
     return outcome;
   }
 
@@ -93,6 +93,6 @@ export function createManager(cameraId, browser, parts) {
     freeUp,
     describeLoss,
     format,
-    planFreeUp: () => sortByTrust(browser.store.getState().files),
+    planFreeUp: () => sortByTrust(view.store.getState().files),
   };
 }

@@ -1,7 +1,7 @@
 import { mapValues } from "es-toolkit/object";
 import { abortedFailure } from "../../transport/index.js";
 
-/** The phone's files behind a door, so that nothing is written after a sign-out. */
+/** The phone's files behind a door, so that nothing is written once an account is erased. */
 export function closable(files) {
   const underWay = new Set();
   let isClosed = false;

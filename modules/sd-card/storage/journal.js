@@ -1,10 +1,12 @@
 import { chunk } from "es-toolkit/array";
 import pLimit from "p-limit";
+import { sleep } from "../../transport/index.js";
 import { failure } from "../failures.js";
 import { loadOnce } from "../timing.js";
 
 const FORMAT = 1;
 const CHANGES_PER_LINE = 500;
+const CHANGES_BETWEEN_FRAMES = 2000;
 const TOLERATED_STALE_CHANGES = 1000;
 
 const asItIs = (value) => value;
@@ -66,9 +68,15 @@ export function createJournal(files, path, codec = {}) {
   }
 
   async function read() {
-    const changes = (await readLines()).flatMap(changesIn);
-    for (const [key, value] of changes) apply(key, value && unpack(value));
-    if (changes.length > 2 * entries.size + TOLERATED_STALE_CHANGES) {
+    let changeCount = 0;
+    for (const line of await readLines()) {
+      for (const [key, value] of changesIn(line)) {
+        apply(key, value && unpack(value));
+        changeCount += 1;
+        if (changeCount % CHANGES_BETWEEN_FRAMES === 0) await sleep(0);
+      }
+    }
+    if (changeCount > 2 * entries.size + TOLERATED_STALE_CHANGES) {
       await compact();
     }
   }

@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { setImmediate as settle } from "node:timers/promises";
 import { Failure, untilAborted } from "../../transport/index.js";
+import { followConnectivity } from "./connectivity.js";
 import { createLoop } from "./loop.js";
 
 const hang = (signal) => untilAborted(new Promise(() => {}), signal);
@@ -76,5 +77,36 @@ test("pausing ends a request that hangs, and frees whoever waits on it", async (
   loop.setPaused(false);
   await settle();
 
+  assert.equal(attempts.length, 2);
+});
+
+test("a change of network restarts a request that hangs", async (t) => {
+  const { loop, attempts } = startLoop(t, { catchUp: hang });
+  let report;
+  const connectivity = { addEventListener: (listener) => (report = listener) };
+  followConnectivity(connectivity, loop.interrupt);
+
+  report({ type: "wifi", isConnected: true, isInternetReachable: null });
+  report({ type: "wifi", isConnected: true, isInternetReachable: true });
+  await settle();
+  assert.equal(attempts.length, 1);
+
+  report({ type: "cellular", isConnected: true, isInternetReachable: true });
+  await settle();
+  assert.equal(attempts.length, 2);
+});
+
+test("no request is held open in the background, and coming back syncs", async (t) => {
+  const waitForNews = t.mock.fn(hang);
+  const { loop, attempts, pass } = startLoop(t, { waitForNews });
+  await settle();
+
+  loop.setForeground(false);
+  await pass(60);
+  const polls = waitForNews.mock.calls.map((call) => call.arguments[0].aborted);
+  assert.deepEqual(polls, [true]);
+
+  loop.setForeground(true);
+  await settle();
   assert.equal(attempts.length, 2);
 });

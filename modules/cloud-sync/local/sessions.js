@@ -40,7 +40,7 @@ export function createSessions({ storage, secrets }) {
 
     async earlierDeviceId(email) {
       const accounts = await Promise.all((await knownUserIds()).map(vault.get));
-      return accounts.find((account) => account?.email === email)?.deviceId;
+      return accounts.findLast((account) => account?.email === email)?.deviceId;
     },
 
     async erase({ userId }) {

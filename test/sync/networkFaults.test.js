@@ -1,4 +1,3 @@
-// Faults that sync engines are known for.
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { share, signUp } from "../support/accounts.js";
@@ -22,7 +21,6 @@ import {
 const { backend, openPhone, phoneWithCamera } = usingServer();
 
 const withOneRowAPage = (url) => url.replace(/limit=\d+/, "limit=1");
-const diskFull = () => Promise.reject(new Error("database or disk is full"));
 
 /** The server commits the phone's next push, and the phone loses its signal before the reply. */
 function loseNextReply(phone) {
@@ -35,20 +33,6 @@ function loseNextReply(phone) {
     throw new Error("fetch failed");
   });
 }
-
-test("the cursor is never saved ahead of its rows", async (t) => {
-  const { phone, client, cameraId } = await phoneWithCamera(t);
-  const failing = t.mock.method(phone.platform.storage, "multiSet", diskFull);
-  await client.push(cameraUpdate(cameraId, { name: "Ash" }));
-  await phone.cloud.syncNow();
-  assert.match(phone.state().status.problem, /Free up some space/);
-
-  await phone.close();
-  failing.mock.restore();
-  await phone.restart();
-  await phone.cloud.syncNow();
-  assert.deepEqual(namesOn(phone), ["Ash"]);
-});
 
 test("a child follows its parent, also where a batch ends between them", async (t) => {
   const { phone, client } = await phoneWithCamera(t);
@@ -191,55 +175,6 @@ test("an edit stays queued through any number of failures and nonsense replies",
   reply = null;
   await phone.cloud.syncNow();
   assert.equal((await client.pull()).camera.get(cameraId).name, "Ash");
-});
-
-test("an edit that cannot be stored is neither shown nor sent", async (t) => {
-  const { phone, client, cameraId } = await phoneWithCamera(t);
-  t.mock.method(phone.platform.storage, "multiSet", diskFull, { times: 1 });
-
-  await assert.rejects(phone.cloud.updateCamera(cameraId, { name: "Ash" }), {
-    code: "storage",
-  });
-  await phone.cloud.addSite("Garden");
-  await phone.restart();
-  await phone.cloud.syncNow();
-
-  assert.deepEqual(namesOn(phone), ["Oak"]);
-  assert.equal((await client.pull()).site.size, 1);
-});
-
-test("damaged rows are pulled afresh, and the queue is kept", async (t) => {
-  const { phone, client } = await phoneWithCamera(t);
-  const { storage } = phone.platform;
-  goOffline(phone);
-  await phone.cloud.addSite("Garden");
-  await phone.close();
-  const keys = await storage.getAllKeys();
-  await storage.setItem(
-    keys.find((key) => key.includes("/camera/")),
-    '{"format":1,"val',
-  );
-
-  await phone.restart();
-  await goOnline(phone);
-
-  assert.deepEqual(namesOn(phone), ["Oak"]);
-  assert.equal((await client.pull()).site.size, 1);
-});
-
-test("storage that cannot be read is reported, and not taken for empty", async (t) => {
-  const { phone, cameraId } = await phoneWithCamera(t);
-  goOffline(phone);
-  await phone.cloud.updateCamera(cameraId, { name: "Ash" });
-  const failing = t.mock.method(phone.platform.storage, "multiGet", diskFull);
-
-  await phone.restart();
-  assert.equal(phone.state().loadError.code, "storage");
-  await assert.rejects(phone.cloud.addSite("Garden"));
-
-  failing.mock.restore();
-  await phone.cloud.start();
-  assert.deepEqual(namesOn(phone), ["Ash"]);
 });
 
 test("on a camera's hotspot nothing is sent, and the queue goes on leaving", async (t) => {

@@ -122,6 +122,20 @@ fieldTest(
 );
 
 fieldTest(
+  "someone made a viewer cannot delete, even before the camera has heard",
+  cardOf(2),
+  async (field) => {
+    const files = await openFiles(field);
+    const loss = await field.card.describeLoss();
+
+    field.cloud.select.camera = () => ({ role: "viewer" });
+
+    await assert.rejects(field.card.deleteFiles(files), { code: "roleTooLow" });
+    await assert.rejects(field.card.format(loss), { code: "roleTooLow" });
+  },
+);
+
+fieldTest(
   "deleting queued files takes them off the queue",
   cardOf(6),
   async (field) => {

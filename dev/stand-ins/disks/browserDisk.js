@@ -44,6 +44,7 @@ export default function createBrowserDisk(name) {
     });
 
   async function remove(path) {
+    URL.revokeObjectURL(uris.get(path));
     uris.delete(path);
     await (await opening).delete(PIECES, piecesOf(path));
   }

@@ -17,7 +17,8 @@ export function createFileSaver(parts) {
     return true;
   }
 
-  async function save({ job, part, camera, signal, onProgress, onAdvance }) {
+  async function save(task) {
+    const { job, part, camera } = task;
     const { file, earlierSave } = job;
     const remote = slot.overWifi(slot.current().cameraId);
     await saved.loadCard(file.storageId);
@@ -27,8 +28,7 @@ export function createFileSaver(parts) {
     if (savedAt && savedAt !== earlierSave) return saved.placeOf(file);
 
     const isCopied = await copyFromCache(part, file).catch(ignore);
-    if (!isCopied)
-      await fetchInto(part, file, { remote, signal, onProgress, onAdvance });
+    if (!isCopied) await fetchInto(part, file, { ...task, remote });
     return saved.keep(part, file, camera);
   }
 

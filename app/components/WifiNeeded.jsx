@@ -1,4 +1,3 @@
-import { useEffect, useEffectEvent } from "react";
 import { ScrollView, View } from "react-native";
 import useCameraLink from "../hooks/useCameraLink";
 import usePlatform from "../hooks/usePlatform";
@@ -63,14 +62,8 @@ function Actions({ link, isUnderWay, compact }) {
 }
 
 /** Says that WiFi is needed and sees the user through getting it. Nothing once it is up. */
-export default function WifiNeeded({ cameraId, purpose, auto, compact }) {
+export default function WifiNeeded({ cameraId, purpose, compact }) {
   const link = useCameraLink(cameraId);
-  const connectAtOnce = useEffectEvent(link.connectWifi);
-
-  useEffect(() => {
-    if (auto) connectAtOnce();
-  }, [auto]);
-
   if (link.wifi === "connected") return null;
 
   const { isUnderWay, ...words } = describeWifiNeed(link, purpose);

@@ -31,6 +31,7 @@ export default function createBluetooth(phone) {
     }
 
     async destroy() {
+      this.isDying = true;
       const { bluetoothDestroy } = phone.store.getState();
       await new Promise((resolve, reject) => {
         if (bluetoothDestroy === "fails") reject(bleError("destroyed"));
@@ -41,6 +42,7 @@ export default function createBluetooth(phone) {
     }
 
     async state() {
+      if (this.isDying) throw bleError("destroyed");
       return native.state();
     }
 

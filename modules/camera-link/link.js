@@ -65,12 +65,12 @@ export function createCameraLink({ platform, cloud }) {
     await session.connect();
   }
 
-  /** A connected camera is made ready for its next owner on the way. */
+  /** Resolves with whether the camera was connected, and so cleared for its next owner. */
   async function removeCamera(cameraId) {
-    if (isConnected(stateFor(store.getState(), cameraId))) {
-      await session.clearClaim();
-    }
+    const canClear = isConnected(stateFor(store.getState(), cameraId));
+    if (canClear) await session.clearClaim();
     await cloud.removeCamera(cameraId);
+    return canClear;
   }
 
   function stop() {

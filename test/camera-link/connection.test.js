@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { connectedScene } from "./scenes.js";
+import { connectedScene, FAULT_KINDS } from "./scenes.js";
 
 test("status, photos and recording work over Bluetooth alone", async (t) => {
   const { link, time, camera, state } = await connectedScene(t, {
@@ -31,14 +31,7 @@ test("a recording's start is told on the phone's clock", async (t) => {
   assert.ok(Math.abs(state().status.recordingSince - Date.now()) < 1000);
 });
 
-for (const kind of [
-  "loseReply",
-  "silence",
-  "disconnect",
-  "error",
-  "garbage",
-  "late",
-]) {
+for (const kind of FAULT_KINDS) {
   test(`a double tap takes one photo, despite a fault: ${kind}`, async (t) => {
     const { link, time, camera } = await connectedScene(t);
     camera.addFault({ on: "camera.takePicture", kind, delayMs: 12_000 });

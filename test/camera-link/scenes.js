@@ -1,6 +1,16 @@
+import assert from "node:assert/strict";
 import { createAir, createCamera } from "../../dev/camera/index.js";
 import { adopt, phoneInTheField } from "../support/link.js";
 import { startVirtualTime } from "../support/virtualTime.js";
+
+export const FAULT_KINDS = [
+  "silence",
+  "disconnect",
+  "loseReply",
+  "error",
+  "garbage",
+  "late",
+];
 
 export const HOTSPOT = { wifiMode: "hotspot" };
 
@@ -14,13 +24,14 @@ export const networkDetails = ({ ssid, password }) => ({
 export async function besideCamera(cameraOptions) {
   const time = startVirtualTime();
   const camera = createCamera({ seed: 1, ...cameraOptions });
-  const air = createAir([camera]);
+  const cameras = [camera];
+  const air = createAir(cameras);
   const field = await phoneInTheField({ air });
 
   async function close() {
     await time.settle(field.close()).finally(time.stop);
   }
-  return { ...field, time, camera, air, close };
+  return { ...field, time, camera, cameras, air, close };
 }
 
 /** The same once the camera is in the list and connected over Bluetooth. */
@@ -30,6 +41,15 @@ export async function connectedScene(t, { role, ...cameraOptions } = {}) {
   const cameraId = await adopt(scene.cloud, scene.camera, role);
   await scene.time.settle(scene.link.connect(cameraId));
   return { ...scene, cameraId, state: scene.link.store.getState };
+}
+
+export async function expectNothingLeft({ air, cameras, platform, time }) {
+  await time.pass(0);
+  assert.deepEqual(air.usage(), { scans: 0, connections: 0, joins: 0 });
+  assert.equal(platform.bluetooth.countListeners(), 0);
+  // Cameras share the clock, and their own timers end with their power.
+  cameras.forEach((camera) => camera.setPower(false));
+  assert.equal(time.countTimers(), 0);
 }
 
 const realTime = {

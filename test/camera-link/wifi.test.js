@@ -107,12 +107,13 @@ test("a join that works but reports failure is judged by the camera's answer", a
 });
 
 test("where the phone refuses to join, the user can take their time by hand", async (t) => {
-  const { link, time, phone, state } = await connectedScene(t);
+  const { link, time, camera, phone, state } = await connectedScene(t);
   phone.set({ permissions: { location: "denied" } });
 
   const joining = link.needWifi();
   await time.until(() => state().wifi === "manual");
-  await time.pass(3 * 60_000);
+  camera.closeHotspot();
+  await time.pass(90_000);
   phone.set({ joinByHand: state().hotspot });
   await time.settle(joining);
 

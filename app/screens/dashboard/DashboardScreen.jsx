@@ -1,10 +1,12 @@
 import { can } from "@gloaming/modules/rules";
+import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useEffectEvent } from "react";
 import Button from "../../components/Button";
 import CaptureBar from "../../components/CaptureBar";
 import ClockWarning from "../../components/ClockWarning";
 import RefusedEdits from "../../components/RefusedEdits";
 import Screen from "../../components/Screen";
+import WifiNeeded from "../../components/WifiNeeded";
 import useCamera from "../../hooks/useCamera";
 import useCameraLink from "../../hooks/useCameraLink";
 import CameraMenu from "./CameraMenu";
@@ -36,6 +38,8 @@ export default function DashboardScreen({ route }) {
   const camera = useCamera(cameraId);
   const link = useCameraLink(cameraId);
   const status = link.status ?? camera.lastStatus;
+  const isFocused = useIsFocused();
+  const hasWifiNews = link.wifi !== "off" || Boolean(link.wifiError);
 
   const connect = useEffectEvent(link.connect);
   useEffect(() => {
@@ -51,6 +55,9 @@ export default function DashboardScreen({ route }) {
     >
       <RefusedEdits cameraId={cameraId} kinds={["camera"]} />
       <Hero cameraId={cameraId} link={link} status={status} />
+      {isFocused && link.connected && hasWifiNews && (
+        <WifiNeeded compact cameraId={cameraId} purpose="to see pictures" />
+      )}
       <StatusTiles status={status} />
       {status && <Warnings camera={camera} status={status} />}
       <ClockWarning cameraId={cameraId} />

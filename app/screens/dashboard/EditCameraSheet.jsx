@@ -1,3 +1,4 @@
+import { useState } from "react";
 import CameraDetailsForm from "../../components/CameraDetailsForm";
 import FormSheet from "../../components/FormSheet";
 import useCameraDetailsForm from "../../hooks/useCameraDetailsForm";
@@ -5,10 +6,15 @@ import useServices from "../../hooks/useServices";
 
 export default function EditCameraSheet({ camera, onClose }) {
   const { cloud } = useServices();
-  const form = useCameraDetailsForm(camera);
+  const [asOpened] = useState(camera);
+  const form = useCameraDetailsForm(asOpened);
 
   const save = form.submit(async (details) => {
-    await cloud.updateCamera(camera.id, details);
+    // A field that was left alone must not undo what another phone did meanwhile.
+    const changes = Object.entries(details).filter(
+      ([field, value]) => value !== asOpened[field],
+    );
+    await cloud.updateCamera(camera.id, Object.fromEntries(changes));
     onClose();
   });
 

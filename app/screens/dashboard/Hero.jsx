@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 import Button from "../../components/Button";
 import Icon from "../../components/Icon";
+import IconButton from "../../components/IconButton";
 import LatestThumbnail from "../../components/LatestThumbnail";
 import Text from "../../components/Text";
 import { describeLink } from "../../utils/linkWords";
@@ -35,11 +36,20 @@ export default function Hero({ cameraId, link, status }) {
   return (
     <View style={styles.hero}>
       <LatestThumbnail large cameraId={cameraId} style={styles.picture} />
-      <View style={styles.edge}>
+      <View style={[styles.edge, styles.top]}>
         <Chip
           tone={link.connected ? "accent" : "secondary"}
           {...describeLink(link)}
         />
+        {link.connected && link.wifi === "off" && (
+          <IconButton
+            icon="wifi"
+            label="Use WiFi"
+            tone="accent"
+            style={styles.overPicture}
+            onPress={link.connectWifi}
+          />
+        )}
       </View>
       <View style={styles.edge}>
         <Button
@@ -47,7 +57,7 @@ export default function Hero({ cameraId, link, status }) {
           variant="outline"
           icon="play"
           label="Live view"
-          style={styles.liveView}
+          style={styles.overPicture}
           onPress={() => navigation.navigate("LiveView", { cameraId })}
         />
         {status && (

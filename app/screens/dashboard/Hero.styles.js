@@ -15,6 +15,7 @@ export default StyleSheet.create({
     justifyContent: "space-between",
     gap: spacing.gap,
   },
+  top: { alignItems: "flex-start" },
   chip: {
     flexDirection: "row",
     alignItems: "center",
@@ -24,5 +25,5 @@ export default StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.scrim,
   },
-  liveView: { backgroundColor: colors.scrim },
+  overPicture: { borderRadius: radii.pill, backgroundColor: colors.scrim },
 });

@@ -36,7 +36,7 @@ export default function Warnings({ camera, status }) {
       {isBatteryLow(status) && (
         <Notice
           icon="battery-dead-outline"
-          message="The battery is low. Bring fresh ones next time."
+          message="The battery is low. Replace it soon."
         />
       )}
       <CardWarning camera={camera} status={status} />

@@ -23,8 +23,9 @@ export default function useRemoveCamera(camera, isConnected) {
     if (!isConfirmed) return;
 
     try {
-      await link.removeCamera(camera.id);
-      toast(`${camera.name} removed`);
+      const wasCleared = await link.removeCamera(camera.id);
+      const lostLinkMeanwhile = isConnected && !wasCleared;
+      toast(lostLinkMeanwhile ? `Removed. ${KEPT}` : `${camera.name} removed`);
     } catch (error) {
       toast(error.message);
     }

@@ -1,12 +1,24 @@
 import { View } from "react-native";
-import EmptyState from "../../components/EmptyState";
+import Emblem from "../../components/Emblem";
 import Screen from "../../components/Screen";
+import Text from "../../components/Text";
 import styles from "./StepScreen.styles";
+import useHasRoom from "./useHasRoom";
 
 const STEPS = [1, 2, 3, 4];
 
 /** The frame that every step of pairing shares. */
-export default function StepScreen({ step, footer, children, ...heading }) {
+export default function StepScreen({
+  step,
+  icon,
+  busy,
+  title,
+  message,
+  footer,
+  children,
+}) {
+  const hasRoom = useHasRoom();
+
   return (
     <Screen title="Add camera" footer={footer}>
       <View
@@ -24,7 +36,20 @@ export default function StepScreen({ step, footer, children, ...heading }) {
           />
         ))}
       </View>
-      <EmptyState style={styles.heading} {...heading} />
+      <View style={styles.heading}>
+        {(hasRoom || busy) && <Emblem icon={icon} busy={busy} />}
+        <Text
+          role="heading"
+          aria-level={2}
+          variant="display"
+          style={styles.words}
+        >
+          {title}
+        </Text>
+        <Text tone="secondary" style={styles.words}>
+          {message}
+        </Text>
+      </View>
       {children}
     </Screen>
   );

@@ -11,8 +11,10 @@ export default StyleSheet.create({
   },
   reached: { backgroundColor: colors.accent },
   heading: {
-    flexGrow: 0,
-    paddingHorizontal: spacing.gap,
-    paddingBottom: spacing.gutter,
+    alignItems: "center",
+    gap: spacing.small,
+    paddingTop: spacing.large,
+    paddingBottom: spacing.gap,
   },
+  words: { maxWidth: 340, textAlign: "center" },
 });

@@ -9,6 +9,7 @@ import { REPLY_UUID, REQUEST_UUID, SERVICE_UUID } from "./gatt.js";
 // The first write may wait for the user to accept the system's pairing dialog.
 const FIRST_WRITE_LIMIT_MS = 30_000;
 const WRITE_LIMIT_MS = 3000;
+const MESSAGE_LIMIT_MS = 600_000;
 
 const envelope = z.object({ id: z.int(), status: z.int(), body: z.unknown() });
 
@@ -59,22 +60,26 @@ export function createBluetoothChannel({ manager, address, packetBytes }) {
     }
   }
 
-  const writePacket = (packet) =>
-    manager.writeCharacteristicWithResponseForDevice(
-      address,
-      SERVICE_UUID,
-      REQUEST_UUID,
-      toBase64(packet),
-    );
+  async function writePackets(message, { signal, allow }) {
+    for (const packet of toPackets(message, packetBytes)) {
+      if (signal.aborted) return;
+      await manager.writeCharacteristicWithResponseForDevice(
+        address,
+        SERVICE_UUID,
+        REQUEST_UUID,
+        toBase64(packet),
+      );
+      writeLimitMs = WRITE_LIMIT_MS;
+      allow(writeLimitMs);
+    }
+  }
 
   // A message that has begun is always finished, or the next would be misread.
   async function write(message, replyDeadline) {
     if (replyDeadline.signal.aborted) return;
-    for (const packet of toPackets(message, packetBytes)) {
-      replyDeadline.allow(FIRST_WRITE_LIMIT_MS);
-      await withDeadline(writeLimitMs, () => writePacket(packet), lifetime);
-      writeLimitMs = WRITE_LIMIT_MS;
-    }
+    replyDeadline.allow(MESSAGE_LIMIT_MS);
+    const writeAll = (deadline) => writePackets(message, deadline);
+    await withDeadline(writeLimitMs, writeAll, { signal: lifetime.signal });
     replyDeadline.extend();
   }
 

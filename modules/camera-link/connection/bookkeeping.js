@@ -11,6 +11,7 @@ export function createBookkeeping({ cloud, getRecord, control, camera }) {
   let reported = { news: null, at: 0 };
   let reportedWifi = null;
   let reportedSettingsVersion = null;
+  let reportedRevocations = 0;
   let hasCheckedFirmware = false;
 
   async function reportStatus(record, status) {
@@ -42,7 +43,8 @@ export function createBookkeeping({ cloud, getRecord, control, camera }) {
       delivered = await control.applyRevocations({ list }, { signal });
     }
     const known = Math.min(delivered, record.revocationCount);
-    if (known > record.revocationsDelivered) {
+    if (known > Math.max(record.revocationsDelivered, reportedRevocations)) {
+      reportedRevocations = known;
       await cloud.reportStatus(record.id, { revocationsDelivered: known });
     }
   }

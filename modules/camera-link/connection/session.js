@@ -20,7 +20,7 @@ export function createSession(cameraId, parts) {
   const { signal } = lifetime;
 
   const getRecord = () => cloud.select.camera(cloud.store.getState(), cameraId);
-  const { serial, model } = getRecord();
+  const { serial } = getRecord();
 
   /** Work that has been called off has no more say. */
   function publish(changes, workSignal) {
@@ -49,7 +49,7 @@ export function createSession(cameraId, parts) {
   });
   const wire = createWire({ serial, bluetooth, wifi, pass, crypto });
   const control = createControl(wire);
-  const camera = { cameraId, model, ...createOscCamera(wire) };
+  const camera = createOscCamera(wire);
   const exchangeNews = createBookkeeping({ cloud, getRecord, control, camera });
 
   const isUp = () => Boolean(bluetooth.channel() ?? wifi.channel());

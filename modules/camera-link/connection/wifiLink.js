@@ -14,7 +14,7 @@ export function createWifiLink(parts) {
   const { serial, fetch, phoneWifi, bluetooth, pass, greet, publish } = parts;
   const { getControl, getAddress } = parts;
   const probe = createProbe(fetch, serial);
-  const reach = createReach({ phoneWifi, probe, publish });
+  const reach = createReach({ phoneWifi, probe, publish, getControl });
   let releaseHotspot = null;
 
   /** A camera on this phone's own network answers without any Bluetooth. */

@@ -5,7 +5,6 @@ import { createStream } from "./stream.js";
 /** The connected camera in terms that hold for any make. */
 export function createOscCamera(wire) {
   return {
-    serial: wire.serial,
     files: createFiles(wire),
     settings: createSettings(wire),
     stream: createStream(wire),

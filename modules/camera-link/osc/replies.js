@@ -55,7 +55,6 @@ export const wifiReport = z
 export const stateReply = z.object({
   state: z.object({
     batteryLevel: z.number().min(0).max(1),
-    storageUri: z.url().nullable(),
     _boardTemp: z.number().min(-100).max(200).nullable().catch(null),
     _captureStatus: z.string(),
     _recordingStartMs: z.number().nullable(),

@@ -53,7 +53,7 @@ test("any reply is either read or refused with a message", () => {
 test("a state with any field spoiled is refused, or else fit to sync", async () => {
   const state = await realState();
   const fields = fc.constantFrom(...Object.keys(state));
-  const values = fc.oneof(fc.jsonValue(), fc.maxSafeInteger(), fc.webUrl());
+  const values = fc.oneof(fc.jsonValue(), fc.maxSafeInteger());
   let accepted = 0;
 
   const property = fc.property(fields, values, (field, value) => {

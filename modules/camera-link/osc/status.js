@@ -21,7 +21,6 @@ export function toStatus(state, readAt) {
     reportedAt: new Date(readAt).toISOString(),
     card: cardCondition(state),
     storageId: state._storageID,
-    storagePath: state.storageUri && new URL(state.storageUri).pathname,
     fileCount: state._fileCount,
     newestFileId: state._newestFileId,
     clockOffsetMs,

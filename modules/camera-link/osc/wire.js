@@ -53,8 +53,5 @@ export function createWire({ serial, bluetooth, wifi, pass, crypto }) {
     get maxConnections() {
       return wifi.channel()?.maxConnections ?? 1;
     },
-    get pass() {
-      return pass.current();
-    },
   };
 }

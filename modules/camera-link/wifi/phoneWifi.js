@@ -35,7 +35,7 @@ export function createPhoneWifi({ wifi, device }, cloud) {
 
   /** Android would otherwise send our requests over mobile data. */
   async function bind() {
-    if (!isAndroid) return;
+    if (!isAndroid || wantedSsid === null) return;
     binding ??= requestBinding();
     await guarded(() => binding);
   }

@@ -1,11 +1,11 @@
-import { failure } from "../failures.js";
+import { failure, ignore } from "../failures.js";
 
 // Long enough for the user to answer iOS's question about the local network.
 const ANSWER_LIMIT_MS = { joined: 30_000, unsure: 8000, network: 15_000 };
 const BY_HAND_LIMIT_MS = 300_000;
 
 /** Gets this phone through to WiFi that a camera reports as ready. */
-export function createReach({ phoneWifi, probe, publish }) {
+export function createReach({ phoneWifi, probe, publish, getControl }) {
   async function throughNetwork({ origin }, signal) {
     publish({ wifi: "checking" }, signal);
     const limitMs = ANSWER_LIMIT_MS.network;
@@ -18,8 +18,12 @@ export function createReach({ phoneWifi, probe, publish }) {
     publish({ wifi: "manual", hotspot: { ssid, password } }, signal);
     return probe.repeatedly(origin, {
       limitMs: BY_HAND_LIMIT_MS,
-      beforeEach: phoneWifi.bind,
       signal,
+      async beforeEach() {
+        // No keep-alive is sent while the user is away in the system's settings.
+        await getControl().wakeWifi({ signal }).catch(ignore);
+        await phoneWifi.bind();
+      },
     });
   }
 

@@ -1,0 +1,17 @@
+import { useSyncExternalStore } from "react";
+import { Keyboard, useWindowDimensions } from "react-native";
+
+const ROOMY_HEIGHT = 640;
+
+function subscribe(onChange) {
+  const listeners = ["keyboardDidShow", "keyboardDidHide"].map((event) =>
+    Keyboard.addListener(event, onChange),
+  );
+  return () => listeners.forEach((listener) => listener.remove());
+}
+
+/** Whether decoration fits above a form without pushing its fields out of sight. */
+export default function useHasRoom() {
+  const isTyping = useSyncExternalStore(subscribe, () => Keyboard.isVisible());
+  return useWindowDimensions().height >= ROOMY_HEIGHT && !isTyping;
+}

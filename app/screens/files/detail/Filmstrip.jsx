@@ -1,21 +1,28 @@
-import { FlashList } from "@shopify/flash-list";
 import { useEffect, useRef, useState } from "react";
-import { View } from "react-native";
+import { FlatList, View } from "react-native";
 import Thumbnail from "../../../components/Thumbnail";
 import Touchable from "../../../components/Touchable";
-import styles from "./Filmstrip.styles";
+import styles, { FRAME_PITCH } from "./Filmstrip.styles";
+
+const FRAMES_BEFORE_CURRENT = 3;
+const FRAMES_AT_FIRST = 12;
+
+const placeFrame = (files, index) => ({
+  index,
+  length: FRAME_PITCH,
+  offset: index * FRAME_PITCH,
+});
 
 /** The files of a day or a visit in a row, with the one on show kept in view. */
 export default function Filmstrip({ cameraId, files, current, onPick }) {
   const listRef = useRef(null);
-  const [isLaidOut, setIsLaidOut] = useState(false);
-  const index = files.indexOf(current);
-  const [firstIndex] = useState(index);
+  const leftmost = Math.max(0, files.indexOf(current) - FRAMES_BEFORE_CURRENT);
+  // A strip too short to scroll would never draw the frames before its first index.
+  const [firstIndex] = useState(files.length > FRAMES_AT_FIRST ? leftmost : 0);
 
   useEffect(() => {
-    if (!isLaidOut) return;
-    listRef.current.scrollToIndex({ index, viewPosition: 0.5, animated: true });
-  }, [index, isLaidOut]);
+    listRef.current.scrollToIndex({ index: leftmost });
+  }, [leftmost]);
 
   const renderFrame = ({ item: file }) => (
     <Touchable
@@ -30,18 +37,17 @@ export default function Filmstrip({ cameraId, files, current, onPick }) {
   );
 
   return (
-    <View style={styles.strip}>
-      <FlashList
-        ref={listRef}
-        horizontal
-        data={files}
-        keyExtractor={(file) => file.key}
-        renderItem={renderFrame}
-        initialScrollIndex={firstIndex}
-        onLoad={() => setIsLaidOut(true)}
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.frames}
-      />
-    </View>
+    <FlatList
+      ref={listRef}
+      horizontal
+      data={files}
+      renderItem={renderFrame}
+      getItemLayout={placeFrame}
+      initialScrollIndex={firstIndex}
+      initialNumToRender={FRAMES_AT_FIRST}
+      windowSize={2}
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={styles.frames}
+    />
   );
 }

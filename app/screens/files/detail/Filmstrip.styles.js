@@ -4,8 +4,9 @@ import { colors, spacing } from "../../../theme";
 const FRAME_SIZE = 48;
 const FRAME_RADIUS = 11;
 
+export const FRAME_PITCH = FRAME_SIZE + spacing.gap;
+
 export default StyleSheet.create({
-  strip: { height: FRAME_SIZE },
   frames: { paddingLeft: spacing.gutter, paddingRight: spacing.gap },
   frame: {
     width: FRAME_SIZE,

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import Button from "../../../components/Button";
 import DownloadProgress from "../../../components/DownloadProgress";
 import Notice from "../../../components/Notice";
+import Row from "../../../components/Row";
 import Section from "../../../components/Section";
 import WifiNeeded from "../../../components/WifiNeeded";
 import useConfirm from "../../../hooks/useConfirm";
@@ -38,12 +39,17 @@ export default function Batch({ batch }) {
         }
       >
         <DownloadProgress batch={batch} />
+        {remaining > 0 && (
+          <Row
+            icon="close-circle-outline"
+            label="Cancel the rest"
+            right={null}
+            onPress={cancel}
+          />
+        )}
       </Section>
       {phase === "waiting" && (
         <WifiNeeded compact cameraId={cameraId} purpose="to go on saving" />
-      )}
-      {remaining > 0 && (
-        <Button variant="outline" label="Cancel the rest" onPress={cancel} />
       )}
       {keptInApp > 0 && (
         <Notice

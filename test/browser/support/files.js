@@ -1,0 +1,111 @@
+import { hash } from "node:crypto";
+import { readdir, readFile } from "node:fs/promises";
+import { join } from "node:path";
+import { expect } from "@playwright/test";
+import { giveCamera, makeAccount } from "../../../dev/seed/index.js";
+
+export const CAMERA_NAME = "Heron bend";
+const TILE_NAME = /^(Photo|Video|Visit of \d+ files), \d\d:\d\d/;
+
+export const button = (page, name) =>
+  page.getByRole("button", { name, exact: true });
+
+export const tiles = (page) => page.getByRole("button", { name: TILE_NAME });
+
+export const tickableTiles = (page) =>
+  page.getByRole("checkbox", { name: TILE_NAME });
+
+/** An owner with one camera on the local network. `options` go to the simulated camera. */
+export async function ownerWithCamera(stack, options) {
+  const account = await makeAccount(stack);
+  const given = await giveCamera(stack, account, {
+    name: CAMERA_NAME,
+    network: true,
+    ...options,
+  });
+  return { account, ...given };
+}
+
+/** From the camera list to its dashboard, with WiFi up. */
+export async function connectCamera(page) {
+  await page.getByRole("button", { name: CAMERA_NAME }).first().click();
+  await button(page, "Connect").click();
+  await page.getByText("Connected by WiFi").waitFor();
+}
+
+export const filesRow = (page) => page.getByRole("button", { name: /^Files/ });
+
+export async function openFiles(page) {
+  await connectCamera(page);
+  await filesRow(page).click();
+}
+
+/** A new owner's phone, on the Files screen of a new camera. */
+export async function browseCard(
+  { stack, openPhone },
+  cameraOptions,
+  conditions,
+) {
+  const owner = await ownerWithCamera(stack, cameraOptions);
+  const phone = await openPhone({ account: owner.account, conditions });
+  await openFiles(phone.page);
+  return { ...owner, ...phone };
+}
+
+export async function selectTiles(page, ...positions) {
+  await button(page, "Select").click();
+  for (const position of positions) {
+    await tickableTiles(page).nth(position).click();
+  }
+}
+
+export async function confirmDelete(page, expectedWords) {
+  const dialog = page.getByRole("alertdialog");
+  await expect(dialog).toContainText(expectedWords);
+  await expect(dialog).toContainText("cannot be undone");
+  await button(dialog, "Delete").click();
+}
+
+export async function saveNew(page) {
+  await button(page, "Save new").click();
+  await page.getByRole("button", { name: /^Save [\d,]+ files?$/ }).click();
+}
+
+/** Checks that the phone's gallery holds these card files, byte for byte, and nothing else. */
+export async function expectGalleryToHold(stack, camera, files) {
+  const entries = await readdir(join(stack.dataDir, "gallery"), {
+    recursive: true,
+    withFileTypes: true,
+  });
+  const saved = await Promise.all(
+    entries
+      .filter((entry) => entry.isFile())
+      .map((entry) => readFile(join(entry.parentPath, entry.name))),
+  );
+  const originals = await Promise.all(
+    files.map((file) => camera.card.bytesOf(file)),
+  );
+  const digests = (contents) =>
+    contents.map((bytes) => hash("sha256", bytes)).sort();
+  expect(digests(saved)).toEqual(digests(originals));
+}
+
+export async function centreOf(locator) {
+  const { x, y, width, height } = await locator.boundingBox();
+  return [x + width / 2, y + height / 2];
+}
+
+/** A card of small photos whose bytes are noise, which is quicker than drawing them. */
+export const noiseCard = (files) => ({
+  files,
+  fileBytes: 200_000,
+  drawn: false,
+  videoShare: 0,
+});
+
+/** How many tiles in the grid have a picture that the browser could decode. */
+export const picturesShown = (page) =>
+  page
+    .getByTestId("file-grid")
+    .locator("img")
+    .evaluateAll((images) => images.filter((each) => each.naturalWidth).length);

@@ -11,6 +11,7 @@ export default function PillRow({
   wrap = false,
   disabled = false,
   style,
+  pillStyle,
 }) {
   const group = (
     <View
@@ -26,6 +27,7 @@ export default function PillRow({
           selected={option.value === value}
           label={option.label}
           disabled={disabled}
+          style={pillStyle}
           onPress={() => onChange(option.value)}
         />
       ))}

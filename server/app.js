@@ -40,7 +40,7 @@ export function createApp(services) {
   app.use(healthRoutes(services), signInRoutes(services));
   app.use(
     authenticate(services),
-    limit("requestsPerDevice", ({ session }) => session.deviceId),
+    limit.requests,
     syncRoutes(services),
     accountRoutes(services),
     sharingRoutes(services),

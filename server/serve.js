@@ -17,7 +17,7 @@ export async function serve({ store, settings, log }) {
     vault,
     mailer,
     writer: createWriter({ store, vault }),
-    limit: createRateLimits({ store, vault, settings }),
+    limit: createRateLimits({ store, vault, settings, log }),
     stopping: stopping.signal,
   });
 

@@ -11,10 +11,13 @@ export const membershipOf = (world, cameraId, userId) =>
 const membersOf = (world, cameraId) =>
   membershipsOf(world, cameraId).map(({ userId }) => userId);
 
-function siteAudience(world, site) {
-  if (site.deletedAt) return [];
-  const cameras = world.where("camera", "siteId", site.id);
-  return [site.ownerId, ...cameras.flatMap(({ id }) => membersOf(world, id))];
+/** One by one, since a site can have thousands of cameras and the first often settles a question. */
+function* siteAudience(world, site) {
+  if (site.deletedAt) return;
+  yield site.ownerId;
+  for (const { id } of world.where("camera", "siteId", site.id)) {
+    yield* membersOf(world, id);
+  }
 }
 
 function inviteAudience(world, invite) {
@@ -37,13 +40,15 @@ const AUDIENCES = {
   invite: inviteAudience,
 };
 
-/** The ids of the users who may see a record. */
+/** The ids of the users who may see a record, perhaps with repeats. */
 export function audienceOf(world, kind, id) {
   const row = world.get(kind, id);
-  return new Set(row && AUDIENCES[kind](world, row));
+  return row ? AUDIENCES[kind](world, row) : [];
 }
 
 export function recordSeenBy(world, kind, id, userId) {
-  const maySee = audienceOf(world, kind, id).has(userId);
-  return maySee ? publicRecord(kind, world.get(kind, id)) : null;
+  for (const viewerId of audienceOf(world, kind, id)) {
+    if (viewerId === userId) return publicRecord(kind, world.get(kind, id));
+  }
+  return null;
 }

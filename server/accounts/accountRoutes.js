@@ -3,7 +3,6 @@ import { Router } from "express";
 import { ago, HOUR, now } from "../durations.js";
 import { ApiError } from "../http/errors.js";
 import { jsonBody, parse } from "../http/input.js";
-import { byUser } from "../http/rateLimits.js";
 import { redeemCode } from "./codes.js";
 import { hashPassword, isPasswordOf } from "./passwords.js";
 import { endSessions } from "./sessions.js";
@@ -61,14 +60,9 @@ export function accountRoutes({ store, vault, writer, limit }) {
   }
 
   return Router()
-    .post("/auth/signout", signOut)
-    .delete("/devices/:id", signOut)
-    .post("/account/prove", jsonBody(), proveAddress)
-    .put(
-      "/account/password",
-      limit("passwordChangesPerUser", byUser),
-      jsonBody(),
-      setPassword,
-    )
+    .post("/auth/signout", limit.signOuts, signOut)
+    .delete("/devices/:id", limit.signOuts, signOut)
+    .post("/account/prove", limit.codeTries, jsonBody(), proveAddress)
+    .put("/account/password", limit.passwordChanges, jsonBody(), setPassword)
     .delete("/account", deleteAccount);
 }

@@ -6,16 +6,17 @@ const TRIES = 5;
 
 const digestOf = (vault, email, code) => vault.digest(`${email} ${code}`);
 
-/** A new code for an address, in place of any earlier one. */
-export function issueCode(world, vault, email) {
-  const code = String(randomInt(10 ** DIGITS)).padStart(DIGITS, "0");
+export const newCode = () =>
+  String(randomInt(10 ** DIGITS)).padStart(DIGITS, "0");
+
+/** Makes a code good for an address, in place of any earlier one. */
+export function issueCode(world, vault, { email, code }) {
   world.put("code", {
     id: email,
     digest: digestOf(vault, email, code),
     triesLeft: TRIES,
     expiresAt: fromNow(CODE_LIFE),
   });
-  return code;
 }
 
 /** Uses up the code, or one of its tries. Commit either way, or tries are free. */

@@ -10,7 +10,7 @@ import { now } from "../durations.js";
 import { ApiError } from "../http/errors.js";
 import { jsonBody, parse } from "../http/input.js";
 import { codeMail } from "../mail/messages.js";
-import { issueCode, redeemCode } from "./codes.js";
+import { issueCode, newCode, redeemCode } from "./codes.js";
 import { hashPassword, isPasswordOf } from "./passwords.js";
 import { endSessions, openSession } from "./sessions.js";
 import { createUser, passwordFields, userWithEmail } from "./users.js";
@@ -19,7 +19,11 @@ const signUpBody = signUpForm.extend({ device: deviceSchema });
 const signInBody = signInForm.extend({ device: deviceSchema });
 const codeVerifyBody = codeVerifyForm.extend({ device: deviceSchema });
 
-const byEmail = ({ body }) => parse(codeRequestForm, body).email;
+/** Sets `request.form`, whose address the rate limits go by. */
+const readForm = (schema) => (request, response, next) => {
+  request.form = parse(schema, request.body);
+  next();
+};
 
 /** Whoever signed up with an unproven address may not have been its owner. */
 function handToAddressOwner(world, user) {
@@ -31,8 +35,8 @@ export function signInRoutes({ store, vault, mailer, limit }) {
   const write = (email, change, scope) =>
     store.write({ emails: [email], withCodes: true, ...scope }, change);
 
-  async function signUp({ body }, response) {
-    const { email, password, device } = parse(signUpBody, body);
+  async function signUp({ form }, response) {
+    const { email, password, device } = form;
     const passwordHash = await hashPassword(password);
     const session = await write(email, (world) => {
       if (userWithEmail(world, email)) {
@@ -43,8 +47,8 @@ export function signInRoutes({ store, vault, mailer, limit }) {
     response.status(201).json(session);
   }
 
-  async function signIn({ body }, response) {
-    const { email, password, device } = parse(signInBody, body);
+  async function signIn({ form }, response) {
+    const { email, password, device } = form;
     const user = await store.findUser(email);
     if (!(await isPasswordOf(user, password))) {
       throw new ApiError("wrongCredentials");
@@ -59,15 +63,17 @@ export function signInRoutes({ store, vault, mailer, limit }) {
     response.json(session);
   }
 
-  async function requestCode({ body }, response) {
-    const { email } = parse(codeRequestForm, body);
-    const code = await write(email, (world) => issueCode(world, vault, email));
+  async function requestCode({ form }, response) {
+    const { email } = form;
+    const code = newCode();
+    // The mail goes first: a request that fails is not counted, so it must leave nothing to guess.
     await mailer.sendNow(codeMail(email, code));
+    await write(email, (world) => issueCode(world, vault, { email, code }));
     response.sendStatus(204);
   }
 
-  async function verifyCode({ body }, response) {
-    const { email, code, device } = parse(codeVerifyBody, body);
+  async function verifyCode({ form }, response) {
+    const { email, code, device } = form;
     function signInWithCode(world) {
       if (!redeemCode(world, vault, { email, code })) return null;
       const user = userWithEmail(world, email) ?? createUser(world, email);
@@ -81,16 +87,20 @@ export function signInRoutes({ store, vault, mailer, limit }) {
     response.json(session);
   }
 
-  const guarded = [limit("signInsPerIp", ({ ip }) => String(ip)), jsonBody()];
+  const taking = (schema) => [limit.signIns, jsonBody(), readForm(schema)];
   return Router()
-    .post("/auth/signup", guarded, signUp)
-    .post("/auth/signin", guarded, limit("passwordsPerEmail", byEmail), signIn)
+    .post("/auth/signup", taking(signUpBody), signUp)
+    .post("/auth/signin", taking(signInBody), limit.passwordTries, signIn)
     .post(
       "/auth/code/request",
-      guarded,
-      limit("codesPerEmail", byEmail),
-      limit("dailyCodesPerEmail", byEmail),
+      taking(codeRequestForm),
+      limit.codes,
       requestCode,
     )
-    .post("/auth/code/verify", guarded, verifyCode);
+    .post(
+      "/auth/code/verify",
+      taking(codeVerifyBody),
+      limit.codeTries,
+      verifyCode,
+    );
 }

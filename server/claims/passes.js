@@ -1,3 +1,4 @@
+import { countAtLastDemotion } from "@gloaming/modules/rules";
 import { signPass } from "./tokens.js";
 
 /** What a pass is made from, besides `membership` (an id) and `role`. */
@@ -12,10 +13,8 @@ export const GRANT_FIELDS = [
 
 export function passFor(vault, grant, device) {
   const { id, claimNumber, sealedSecret, membership, role } = grant;
-  // Just past the member's last demotion, so that other people's revocations leave the pass as it is.
-  const after =
-    grant.revoked.findLastIndex((holder) => holder.membership === membership) +
-    1;
+  // Not the whole list's length, so that other people's revocations leave the pass as it is.
+  const after = countAtLastDemotion(grant, membership);
   return {
     id,
     claimNumber,

@@ -2,7 +2,6 @@ import { serialSchema } from "@gloaming/modules/rules";
 import { Router } from "express";
 import { z } from "zod";
 import { parse } from "../http/input.js";
-import { byUser } from "../http/rateLimits.js";
 import { signRelease } from "./tokens.js";
 
 const lookUpQuery = z.object({
@@ -40,9 +39,5 @@ export function serialRoutes({ store, vault, limit }) {
     response.json({ cameraId: null, claimNumber: null, ...standing, release });
   }
 
-  return Router().get(
-    "/serials/:serial",
-    limit("serialsPerUser", byUser),
-    lookUp,
-  );
+  return Router().get("/serials/:serial", limit.serials, lookUp);
 }

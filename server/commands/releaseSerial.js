@@ -8,7 +8,7 @@ import { runOnStore } from "./run.js";
 await runOnStore(async (store) => {
   const serial = serialSchema.safeParse(process.argv[2]).data;
   if (!serial) {
-    throw new SetupError("Usage: npm run release-serial -w server -- SERIAL");
+    throw new SetupError("Give the camera's serial, such as GL24000417.");
   }
 
   const cameras = await store.findCameras(serial);

@@ -19,13 +19,18 @@ function limitNesting(request, response, next) {
   next();
 }
 
+// A body is judged by what it holds. No cookie signs a request, so its label protects nothing.
+const anyType = () => true;
+
 export const jsonBody = (limit = FORM_BYTES) => [
-  express.json({ limit }),
+  express.json({ limit, type: anyType }),
   limitNesting,
 ];
 
+export const bytesBody = (limit) => express.raw({ limit, type: anyType });
+
 /** The cleaned input, or a 422 that names each field at fault. */
-export function parse(schema, input) {
+export function parse(schema, input = {}) {
   const { data, error } = schema.safeParse(input);
   if (!error) return data;
 

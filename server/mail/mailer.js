@@ -6,6 +6,7 @@ import { ApiError } from "../http/errors.js";
 
 const SMTP_TIMEOUT = 10 * SECOND;
 const RETRY_AFTER = MINUTE;
+const REFUSALS_OF_ONE_MAIL = ["EENVELOPE", "EMESSAGE"];
 
 const isUndeliverable = (error) =>
   error.command === "RCPT TO" && error.responseCode >= 500;
@@ -30,15 +31,23 @@ export function startMailer({ store, settings, log }) {
     { from: settings.mailFrom },
   );
 
+  /** Rejects only if the mail server is away: one refused mail must not hold up the rest. */
+  async function deliver({ id, message }) {
+    try {
+      await transport.sendMail(message);
+    } catch (error) {
+      if (!REFUSALS_OF_ONE_MAIL.includes(error.code)) throw error;
+      log.warn({ error }, "The mail server refused a mail");
+      if (!isUndeliverable(error)) return;
+    }
+    await store.removeMail(id);
+  }
+
   async function emptyOutbox(signal) {
     while (!signal.aborted) {
       const mail = await store.takeDueMail({ retryAt: fromNow(RETRY_AFTER) });
       if (!mail) return;
-      await transport.sendMail(mail.message).catch((error) => {
-        if (!isUndeliverable(error)) throw error;
-        log.warn({ error }, "The mail server refused a recipient");
-      });
-      await store.removeMail(mail.id);
+      await deliver(mail);
     }
   }
 

@@ -1,8 +1,7 @@
 import sharp from "sharp";
 import { ApiError } from "../http/errors.js";
 
-export const PHOTO_FORMATS = ["jpeg", "png", "webp"];
-
+const PHOTO_FORMATS = ["jpeg", "png", "webp"];
 const MAX_PIXELS = 25_000_000;
 const STORED_EDGE = 1600;
 

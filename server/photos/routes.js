@@ -4,16 +4,10 @@ import {
   refuse,
   refuseAccess,
 } from "@gloaming/modules/rules";
-import express, { Router } from "express";
+import { Router } from "express";
 import { throwIfRefused } from "../http/errors.js";
-import { parse } from "../http/input.js";
-import { byUser } from "../http/rateLimits.js";
-import { cleanPhoto, PHOTO_FORMATS } from "./clean.js";
-
-const photoBody = express.raw({
-  type: PHOTO_FORMATS,
-  limit: LIMITS.photoBytes,
-});
+import { bytesBody, parse } from "../http/input.js";
+import { cleanPhoto } from "./clean.js";
 
 /** A placement keeps its first photo, so a repeated upload changes nothing. */
 function attachPhoto(world, { id, bytes }, actor) {
@@ -49,8 +43,8 @@ export function photoRoutes({ store, writer, limit }) {
   return Router()
     .post(
       "/placements/:id/photo",
-      limit("photosPerUser", byUser),
-      photoBody,
+      limit.photos,
+      bytesBody(LIMITS.photoBytes),
       upload,
     )
     .get("/placements/:id/photo", download);

@@ -2,7 +2,6 @@ import { randomUUID } from "node:crypto";
 import { idSchema, inviteForm, roleForm } from "@gloaming/modules/rules";
 import { Router } from "express";
 import { jsonBody, parse } from "../http/input.js";
-import { byUser } from "../http/rateLimits.js";
 import { queueMail } from "../mail/mailer.js";
 import { invitationMail } from "../mail/messages.js";
 
@@ -43,12 +42,7 @@ export function sharingRoutes({ writer, mailer, settings, limit }) {
 
   const memberPath = "/cameras/:id/members/:userId";
   return Router()
-    .post(
-      "/cameras/:id/invites",
-      limit("invitesPerUser", byUser),
-      jsonBody(),
-      invite,
-    )
+    .post("/cameras/:id/invites", limit.invites, jsonBody(), invite)
     .post("/invites/:id/accept", edit("invite.accept", newMembership))
     .post("/invites/:id/decline", edit("invite.decline"))
     .delete("/invites/:id", edit("invite.revoke"))

@@ -1,3 +1,4 @@
+import AsyncLock from "async-lock";
 import { ConnectionError, Sequelize } from "sequelize";
 import { MINUTE, SECOND } from "../durations.js";
 import { SetupError } from "../settings.js";
@@ -59,6 +60,8 @@ export async function openStore(url, log) {
   const hotPath = openHotPath(url, sequelize.models, log);
   const wakeups = createWakeups();
   const notifications = startNotifications({ sequelize, url, wakeups, log });
+  // An account's writes run one at a time. Waiting in PostgreSQL, they would hold every connection.
+  const turns = new AsyncLock({ maxPending: Infinity });
 
   return {
     ...createLookups(sequelize),
@@ -68,7 +71,10 @@ export async function openStore(url, log) {
     isOutage,
 
     async write(scope, change) {
-      const { result, audience } = await write(sequelize, scope, change);
+      const { result, audience } = await turns.acquire(
+        scope.emails?.[0] ?? "",
+        () => write(sequelize, scope, change),
+      );
       notifications.announce(audience);
       return result;
     },

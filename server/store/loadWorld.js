@@ -1,20 +1,10 @@
 import { createWorld } from "@gloaming/modules/rules";
-import { Op } from "sequelize";
 import { lockAddresses, lockCameras, lockSites } from "./locks.js";
-import { RECEIPTS_QUERY } from "./receipts.js";
-import { pluck, selectAll, selectEach } from "./rows.js";
+import { findWithAny, pluck, selectAll, selectEach } from "./rows.js";
 
-/** The cameras of the rows that have any of the values in `{field: values}`. */
-async function findParents({ sequelize, transaction }, kind, valuesByField) {
-  if (Object.values(valuesByField).flat().length === 0) return [];
-  const rows = await sequelize.models[kind].findAll({
-    attributes: ["cameraId"],
-    group: ["cameraId"],
-    where: { [Op.or]: valuesByField },
-    raw: true,
-    transaction,
-  });
-  return pluck(rows, "cameraId");
+async function findParents(db, kind, valuesByField) {
+  const oneEach = { attributes: ["cameraId"], group: ["cameraId"] };
+  return pluck(await findWithAny(db, kind, valuesByField, oneEach), "cameraId");
 }
 
 async function findCameraIds(db, scope) {
@@ -42,6 +32,7 @@ async function takeLocks(db, scope) {
 const rowsWhere = (db, kind, condition) =>
   `${selectAll(db.sequelize.models[kind])} WHERE ${condition}`;
 
+/** One statement: a `findAll` for each kind takes two to four times as long. */
 function loadRelated(db, scope, cameraIds) {
   const { emails, editIds, userId = null } = scope;
   const ofCameras = `"cameraId" = ANY($cameraIds)`;
@@ -55,7 +46,11 @@ function loadRelated(db, scope, cameraIds) {
     ),
     membership: rowsWhere(db, "membership", ofCameras),
     invite: rowsWhere(db, "invite", ofCameras),
-    receipt: RECEIPTS_QUERY,
+    receipt: rowsWhere(
+      db,
+      "receipt",
+      `"userId" = $userId AND id = ANY($editIds)`,
+    ),
   };
   if (scope.withContents) {
     queries.settings = rowsWhere(db, "settings", "id = ANY($cameraIds)");

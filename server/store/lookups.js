@@ -1,14 +1,10 @@
 import { Op } from "sequelize";
-import { now } from "../durations.js";
-import { pluck, runSql } from "./rows.js";
-
-const FIND_PHOTO = `
-  SELECT bytes FROM photos JOIN placements USING (id) JOIN memberships USING ("cameraId")
-  WHERE photos.id = $1 AND "userId" = $2`;
+import { pluck } from "./rows.js";
 
 /** Reads that need no lock. */
 export function createLookups(sequelize) {
-  const { camera, invite, user } = sequelize.models;
+  const { camera, invite, membership, photo, placement, user } =
+    sequelize.models;
   return {
     ping: () => sequelize.authenticate(),
 
@@ -21,16 +17,16 @@ export function createLookups(sequelize) {
     findAnyClaim: () =>
       camera.findOne({ where: { sealedSecret: { [Op.ne]: null } }, raw: true }),
 
-    async findPhoto(placementId, memberId) {
-      const [photo] = await runSql({ sequelize }, FIND_PHOTO, [
-        placementId,
-        memberId,
-      ]);
-      return photo?.bytes;
+    async findPhoto(placementId, userId) {
+      const placed = await placement.findByPk(placementId);
+      const where = { cameraId: placed?.cameraId ?? null, userId };
+      if (!(await membership.findOne({ where }))) return undefined;
+      return (await photo.findByPk(placementId))?.bytes;
     },
 
-    async findLapsedInviteIds() {
-      const where = { status: "pending", expiresAt: { [Op.lte]: now() } };
+    /** Resolves to their ids. */
+    async findInvitesExpiredBy(time, filter) {
+      const where = { expiresAt: { [Op.lte]: time }, ...filter };
       return pluck(await invite.findAll({ where, raw: true }), "id");
     },
   };

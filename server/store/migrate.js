@@ -2,10 +2,12 @@ import { DataTypes } from "sequelize";
 import { Umzug } from "umzug";
 import * as records from "./migrations/001-records.js";
 import * as bookkeeping from "./migrations/002-bookkeeping.js";
+import * as anyClient from "./migrations/003-any-client.js";
 
 const migrations = [
   { name: "001-records", ...records },
   { name: "002-bookkeeping", ...bookkeeping },
+  { name: "003-any-client", ...anyClient },
 ];
 
 /** Umzug's own Sequelize storage would write outside our transaction. */

@@ -1,7 +1,26 @@
 // `db` is `{sequelize, transaction?}` throughout the store. Times leave it as ISO strings.
-import { DataTypes, QueryTypes } from "sequelize";
+import { DataTypes, Op, QueryTypes } from "sequelize";
 
 const ISO_TIME = `'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'`;
+
+function spellOutTimes(row) {
+  for (const field in row) {
+    if (row[field] instanceof Date) row[field] = row[field].toISOString();
+  }
+  return row;
+}
+
+/** The rows of a kind that have any of the values in `{field: values}`. */
+export async function findWithAny(db, kind, valuesByField, options) {
+  if (Object.values(valuesByField).flat().length === 0) return [];
+  const rows = await db.sequelize.models[kind].findAll({
+    where: { [Op.or]: valuesByField },
+    raw: true,
+    transaction: db.transaction,
+    ...options,
+  });
+  return rows.map(spellOutTimes);
+}
 
 /** SQL that selects a model's fields, or all of them, with times already as text. */
 export function columnsOf(model, fields = Object.keys(model.getAttributes())) {

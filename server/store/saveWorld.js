@@ -1,4 +1,4 @@
-// Rows travel as one JSON value: a model instance for each would double the time of a large push.
+// Rows travel as one JSON value: for a large push, `bulkCreate` takes two to four times as long.
 import { pick } from "@gloaming/modules/rules";
 import { STORED_KINDS } from "./models.js";
 import { pluck, runSql } from "./rows.js";

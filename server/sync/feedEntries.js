@@ -1,5 +1,6 @@
 import {
   audienceOf,
+  countAtLastDemotion,
   createWorld,
   membershipsOf,
   RECORD_KINDS,
@@ -7,12 +8,12 @@ import {
 
 /** For each member, something that differs whenever their pass would. */
 function passesOf(world, cameraId) {
-  const sealedSecret = world.get("camera", cameraId)?.sealedSecret;
-  const holders = sealedSecret ? membershipsOf(world, cameraId) : [];
+  const camera = world.get("camera", cameraId);
+  const holders = camera?.sealedSecret ? membershipsOf(world, cameraId) : [];
   return new Map(
     holders.map(({ id, userId, role }) => [
       userId,
-      `${id} ${role} ${sealedSecret}`,
+      `${id} ${role} ${countAtLastDemotion(camera, id)} ${camera.sealedSecret}`,
     ]),
   );
 }
@@ -39,9 +40,9 @@ function mayHaveChangedAccess(before, world) {
   const { user, membership, camera = [] } = world.touched;
   const differs = (id, field) =>
     before.get("camera", id)?.[field] !== world.get("camera", id)?.[field];
-  const hasMovedOrNewClaim = (id) =>
-    differs(id, "siteId") || differs(id, "sealedSecret");
-  return Boolean(user || membership) || [...camera].some(hasMovedOrNewClaim);
+  const affectsSiteOrPasses = (id) =>
+    ["siteId", "sealedSecret", "revoked"].some((field) => differs(id, field));
+  return Boolean(user || membership) || [...camera].some(affectsSiteOrPasses);
 }
 
 /**

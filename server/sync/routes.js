@@ -1,22 +1,35 @@
 import { LIMITS, SYNC_FORMAT, timeSchema } from "@gloaming/modules/rules";
 import { Router } from "express";
 import { z } from "zod";
+import { now } from "../durations.js";
 import { ApiError } from "../http/errors.js";
 import { jsonBody, parse } from "../http/input.js";
 import { longPoll } from "./longPoll.js";
 import { pull } from "./pull.js";
 import { push } from "./push.js";
 
+const atMost = (ceiling) => (value) => Math.min(value, ceiling);
+
 const pullQuery = z.object({
   since: z.string().optional(),
-  wait: z.coerce.number().min(0).max(LIMITS.waitSeconds).default(0),
-  limit: z.coerce.number().int().min(1).max(LIMITS.rowsPerPage).optional(),
+  wait: z.coerce
+    .number()
+    .min(0)
+    .overwrite(atMost(LIMITS.waitSeconds))
+    .default(0),
+  limit: z.coerce
+    .number()
+    .int()
+    .min(1)
+    .overwrite(atMost(LIMITS.rowsPerPage))
+    .optional(),
 });
 
-const anyFormat = z.object({ format: z.int() });
+// Not SYNC_FORMAT: a client that names no format must never be taken for a later one.
+const anyFormat = z.object({ format: z.int().default(1) });
 
 const pushBody = z.object({
-  sentAt: timeSchema,
+  sentAt: timeSchema.default(now),
   since: z.string().nullish(),
   edits: z
     .array(z.unknown())

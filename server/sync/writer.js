@@ -1,24 +1,11 @@
 import { applyEdit } from "@gloaming/modules/rules";
-import { signRevocationList } from "../claims/tokens.js";
 import { now } from "../durations.js";
 import { ApiError, throwIfRefused } from "../http/errors.js";
+import { signGrownLists, spreadNewName } from "./followUps.js";
 import { scopeOf } from "./scope.js";
 
 /** Every write by a signed-in user goes through here. */
 export function createWriter({ store, vault }) {
-  function signGrownLists(world) {
-    for (const id of world.touched.camera ?? []) {
-      const camera = world.get("camera", id);
-      const isUnsigned = camera?.revocationCount > 0 && !camera.revocationList;
-      if (!isUnsigned || !camera.sealedSecret) continue;
-      const revocationList = signRevocationList(
-        vault.openClaim(camera),
-        camera.revoked,
-      );
-      world.patch("camera", id, { revocationList });
-    }
-  }
-
   /** Calls `change(world, actor)` under the scope's locks, and publishes what it did. */
   function write({ userId, deviceId, email, tokenHash }, scope, change) {
     const emails = [email, ...(scope.emails ?? [])];
@@ -28,7 +15,8 @@ export function createWriter({ store, vault }) {
         throw new ApiError("signedOut");
       }
       const result = change(world, { userId, deviceId, now: now() });
-      signGrownLists(world);
+      signGrownLists(world, vault);
+      spreadNewName(world, userId);
       return result;
     });
   }

@@ -172,4 +172,19 @@ export default function accounts(backend) {
     assert.notEqual(session.deviceId, victim.deviceId);
     await expectSuccess(victim.request("GET", "/sync"));
   });
+
+  it("needs no device and no content type to sign in", async () => {
+    const { email, password } = await signUp(backend);
+    const session = await expectSuccess(
+      send(backend, "POST", "/auth/signin", {
+        body: { email, password },
+        headers: { "Content-Type": "application/x-www-form-urlencoded" },
+      }),
+    );
+    const client = clientFor(backend, session);
+    assert.equal(
+      (await rowOf(client, "device", client.deviceId)).platform,
+      null,
+    );
+  });
 }

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { it } from "node:test";
 import { SERIAL_TAKEN_MESSAGE } from "@gloaming/modules/rules";
-import { signUp } from "../support/accounts.js";
+import { signInAgain, signUp } from "../support/accounts.js";
 import {
   cameraUpdate,
   edit,
@@ -144,5 +144,21 @@ export default function claims(backend) {
     );
     assert.deepEqual(verdicts, ["noAccess", "invalid", "noAccess", "noAccess"]);
     assert.deepEqual(await owner.pullAfresh(), before);
+  });
+
+  it("shows the current record when an edit to a camera's second id is refused", async () => {
+    const { owner, cameraId, pairing } = await ownerWithCamera(backend);
+    const again = newCamera({ serial: pairing.fields.serial });
+    await expectAccepted(owner, again);
+    const tablet = await signInAgain(backend, owner);
+    await expectAccepted(tablet, cameraUpdate(cameraId, { name: "Pond" }));
+
+    const [refusal] = await owner.push(
+      cameraUpdate(again.recordId, { name: "Gate" }, 0),
+    );
+    assert.deepEqual(
+      [refusal.code, refusal.current?.name],
+      ["conflict", "Pond"],
+    );
   });
 }

@@ -158,4 +158,12 @@ export default function feed(backend) {
       "updateNeeded",
     );
   });
+
+  it("takes a push of edits alone, and a pull that asks for more than it may", async () => {
+    const client = await signUp(backend);
+    const edits = [newSite({ name: "Fen" })];
+    await expectSuccess(client.request("POST", "/sync", { edits }));
+    const { changes } = await page(client, "wait=60&limit=1000000");
+    assert.equal(changes.site[0].name, "Fen");
+  });
 }

@@ -1,4 +1,5 @@
 import assert from "node:assert/strict";
+import { randomUUID } from "node:crypto";
 import { it } from "node:test";
 import jwt from "jsonwebtoken";
 import { expectSuccess, signInAgain } from "../support/accounts.js";
@@ -6,10 +7,30 @@ import { edit, newCamera } from "../support/edits.js";
 import {
   expectAccepted,
   holdingsOf,
+  ownerWithCamera,
   rowOf,
   sharedCamera,
 } from "../support/scenes.js";
 import { passOf, revokedOn } from "./tokens.js";
+
+async function demotedMember(backend) {
+  const scene = await sharedCamera(backend, "operator");
+  await expectSuccess(
+    scene.owner.request("PATCH", scene.memberPath, { role: "viewer" }),
+  );
+  return scene;
+}
+
+/** Sends the camera again, as its owner's phone would, with a list that the server has lost. */
+async function resendAfterRestore({ owner, cameraId, pairing }, revoked) {
+  const { claimSecret, ...camera } = pairing.fields;
+  const { sealedSecret } = await rowOf(owner, "pass", cameraId);
+  const revocationList = jwt.sign({ revoked }, claimSecret);
+  await expectAccepted(
+    owner,
+    edit("camera.add", cameraId, { ...camera, sealedSecret, revocationList }),
+  );
+}
 
 export default function passes(backend) {
   it("signs a pass for each device", async () => {
@@ -84,18 +105,13 @@ export default function passes(backend) {
 
   it("takes back revocations that a restore lost, ahead of those made since", async () => {
     const scene = await sharedCamera(backend);
-    const { owner, member, cameraId, pairing } = scene;
+    const { owner, member } = scene;
     const { membership } = await passOf(member, scene);
     const tablet = await signInAgain(backend, owner);
     await expectSuccess(owner.request("DELETE", `/devices/${tablet.deviceId}`));
 
-    const { claimSecret, ...camera } = pairing.fields;
-    const kept = {
-      sealedSecret: (await rowOf(owner, "pass", cameraId)).sealedSecret,
-      revocationList: jwt.sign({ revoked: [{ membership }] }, claimSecret),
-    };
-    const resend = () => edit("camera.add", cameraId, { ...camera, ...kept });
-    await expectAccepted(owner, resend(), resend());
+    await resendAfterRestore(scene, [{ membership }]);
+    await resendAfterRestore(scene, [{ membership }]);
 
     assert.deepEqual(await revokedOn(scene), [
       { membership },
@@ -103,5 +119,32 @@ export default function passes(backend) {
       { membership },
     ]);
     assert.deepEqual(await holdingsOf(member), {});
+  });
+
+  it("revokes the passes of a phone that signs itself out", async () => {
+    const scene = await ownerWithCamera(backend);
+    const intruder = await signInAgain(backend, scene.owner);
+    await expectSuccess(intruder.request("POST", "/auth/signout"));
+    assert.deepEqual(await revokedOn(scene), [{ device: intruder.deviceId }]);
+  });
+
+  it("does not take a demoted member's word that the camera has heard", async () => {
+    const { owner, member, cameraId } = await demotedMember(backend);
+    async function deliveredAfterReportBy(client) {
+      await expectAccepted(
+        client,
+        edit("camera.report", cameraId, { revocationsDelivered: 1 }),
+      );
+      return (await rowOf(owner, "camera", cameraId)).revocationsDelivered;
+    }
+    assert.equal(await deliveredAfterReportBy(member), 0);
+    assert.equal(await deliveredAfterReportBy(owner), 1);
+  });
+
+  it("sends a demoted member a new pass when recovered revocations move theirs along", async () => {
+    const scene = await demotedMember(backend);
+    assert.equal((await passOf(scene.member, scene)).after, 1);
+    await resendAfterRestore(scene, [{ device: randomUUID() }]);
+    assert.equal((await passOf(scene.member, scene)).after, 2);
   });
 }

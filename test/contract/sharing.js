@@ -133,7 +133,7 @@ export default function sharing(backend) {
     const { owner, member, memberPath } = await sharedCamera(backend);
     const [inviteId] = (await owner.pull()).invite.keys();
     await owner.request("DELETE", memberPath);
-    await answer(member, inviteId, "accept");
+    await expectError(answer(member, inviteId, "accept"), 409, "inviteClosed");
     assert.deepEqual(await holdingsOf(member), {});
   });
 

@@ -1,5 +1,4 @@
 import {
-  audienceOf,
   createWorld,
   membershipOf,
   publicRecord,
@@ -72,7 +71,8 @@ export function createMemoryStore() {
     findUser: async (email) => stored.where("user", "email", email)[0],
     findCameras: async (serial) => stored.where("camera", "serial", serial),
     async findPhoto(placementId, memberId) {
-      const maySee = audienceOf(stored, "placement", placementId).has(memberId);
+      const cameraId = stored.get("placement", placementId)?.cameraId;
+      const maySee = membershipOf(stored, cameraId, memberId);
       return maySee ? stored.get("photo", placementId)?.bytes : undefined;
     },
     createLimiter: (rate) => new RateLimiterMemory(rate),

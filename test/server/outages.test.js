@@ -1,6 +1,5 @@
 import assert from "node:assert/strict";
 import { after, before, test } from "node:test";
-import { readSettings, startServer } from "../../server/index.js";
 import {
   clientFor,
   expectSuccess,
@@ -16,15 +15,14 @@ import {
   expectError,
   ownerWithCamera,
 } from "../support/scenes.js";
-import { startServerNeeds } from "../support/server.js";
+import { startBeside, startServerNeeds } from "../support/server.js";
 import { sql } from "../support/sql.js";
 
 const POSTGRES_PORT = 5432;
 
 let needs, toDatabase, toMail, server;
 
-const start = (env) =>
-  startServer(readSettings({ ...needs.env, LOG_LEVEL: "silent", ...env }));
+const start = (env) => startBeside(needs, { LOG_LEVEL: "silent", ...env });
 
 before(async () => {
   needs = await startServerNeeds();
@@ -93,15 +91,25 @@ test("pushes cut off by a lost database can be repeated, and each lands once", a
   assert.equal((await owner.pull()).site.size, sites.length + 1);
 });
 
-test("without SMTP a code is refused in plain words, and an invitation goes out later", async (t) => {
+test("asking for codes through an SMTP outage uses up none of them", async (t) => {
+  const strict = await start({ SMTP_URL: toMail.url, RATE_LIMIT_FACTOR: "1" });
+  t.after(strict.close);
+  const body = { email: newEmail() };
+  const askForCode = () => send(strict, "POST", "/auth/code/request", { body });
+
+  toMail.unplug();
+  for (let tries = 0; tries < 11; tries++) {
+    await expectError(askForCode(), 503, "mailUnavailable");
+  }
+  assert.deepEqual(await sql(needs, "SELECT FROM codes"), []);
+  toMail.plugIn();
+  await expectSuccess(askForCode());
+});
+
+test("an invitation that is made without SMTP goes out later", async (t) => {
   const { owner, cameraId } = await ownerWithCamera(server);
   const email = newEmail();
   toMail.unplug();
-  await expectError(
-    send(server, "POST", "/auth/code/request", { body: { email } }),
-    503,
-    "mailUnavailable",
-  );
   await invite(owner, cameraId, { email });
   await server.close();
 

@@ -5,8 +5,8 @@ import assert from "node:assert/strict";
 const GUARDS = {
   lock: {
     file: "server/store/locks.js",
-    from: "FOR NO KEY UPDATE",
-    to: '${kind === "camera" ? "" : "FOR NO KEY UPDATE"}',
+    from: "lock: NO_KEY_UPDATE",
+    to: 'lock: kind !== "camera" && NO_KEY_UPDATE',
   },
   receipts: {
     file: "server/sync/push.js",

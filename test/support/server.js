@@ -35,6 +35,10 @@ export async function startTestServer({ env: overrides } = {}) {
   return { ...needs, url: server.url, env, close };
 }
 
+/** One more server on a test's database, with some settings changed. */
+export const startBeside = ({ env }, overrides) =>
+  startServer(readSettings({ ...env, ...overrides }));
+
 /** The real server in a process of its own. `lines` emits each "line" of its log. */
 export async function spawnServer(env, { execArgv = [] } = {}) {
   const child = spawn(process.execPath, [...execArgv, SERVER_MAIN], {

@@ -1,29 +1,13 @@
-import { nameOf } from "./invites.js";
 import { endMembership, revokePasses } from "./revocations.js";
 import { ACCEPTED, refuse } from "./verdicts.js";
 import { conflicts, withFields } from "./versions.js";
-
-/** Other people see a user's name on memberships and invitations, never the user's record. */
-function spreadName(world, user) {
-  for (const { id, role, cameraId } of world.where(
-    "membership",
-    "userId",
-    user.id,
-  )) {
-    world.patch("membership", id, { displayName: user.displayName });
-    if (role !== "owner") continue;
-    for (const invite of world.where("invite", "cameraId", cameraId)) {
-      world.patch("invite", invite.id, { invitedBy: nameOf(user) });
-    }
-  }
-}
 
 export function updateUser(world, edit, actor) {
   const user = world.get("user", edit.recordId);
   if (user?.id !== actor.userId) return refuse("noAccess");
   if (conflicts(user, edit, actor)) return refuse("conflict");
 
-  spreadName(world, world.put("user", withFields(user, edit.fields, actor)));
+  world.put("user", withFields(user, edit.fields, actor));
   return ACCEPTED;
 }
 
@@ -33,16 +17,14 @@ export function updateDevice(world, { recordId, fields }, { deviceId }) {
   return ACCEPTED;
 }
 
-export function removeDevice(world, { recordId }, { userId, deviceId }) {
+export function removeDevice(world, { recordId }, { userId }) {
   const device = world.get("device", recordId);
   if (device?.userId !== userId) return refuse("noAccess");
 
   world.remove("device", recordId);
-  // A phone that signs itself out erases its passes. A lost one still holds them.
-  if (recordId !== deviceId) {
-    for (const { cameraId } of world.where("membership", "userId", userId)) {
-      revokePasses(world, cameraId, { device: recordId });
-    }
+  // Also when it signs itself out: an intruder would do that, and keep the passes.
+  for (const { cameraId } of world.where("membership", "userId", userId)) {
+    revokePasses(world, cameraId, { device: recordId });
   }
   return ACCEPTED;
 }

@@ -1,4 +1,5 @@
 import { recordSeenBy } from "../audience.js";
+import { findCamera } from "./access.js";
 import {
   removeDevice,
   removeUser,
@@ -46,10 +47,8 @@ const RULES = {
 export function withCurrentRecord(verdict, world, edit, { userId }) {
   if (verdict.outcome === "accepted") return verdict;
   const [kind] = edit.type.split(".");
-  return {
-    ...verdict,
-    current: recordSeenBy(world, kind, edit.recordId, userId),
-  };
+  const id = findCamera(world, edit.recordId)?.id ?? edit.recordId;
+  return { ...verdict, current: recordSeenBy(world, kind, id, userId) };
 }
 
 /**

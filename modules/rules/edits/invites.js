@@ -8,7 +8,7 @@ import { ACCEPTED, refuse } from "./verdicts.js";
 
 const INVITE_LIFE_MS = LIMITS.inviteDays * millisecondsInDay;
 
-export const nameOf = (person) => person.displayName ?? person.email;
+export const inviterName = (person) => person.displayName ?? person.email;
 
 export const addInvite = onCamera("share", (world, camera, edit, actor) => {
   const { email, role } = edit.fields;
@@ -25,7 +25,10 @@ export const addInvite = onCamera("share", (world, camera, edit, actor) => {
     return refuse("alreadyMember");
   }
   const invites = world.where("invite", "cameraId", camera.id);
-  const open = invites.filter((invite) => isInviteOpen(invite, nowMs));
+  const replaced = invites.find((invite) => invite.email === email);
+  const open = invites.filter(
+    (invite) => invite !== replaced && isInviteOpen(invite, nowMs),
+  );
   if (members.length + open.length >= LIMITS.peoplePerCamera) {
     return refuse(
       "limit",
@@ -33,7 +36,6 @@ export const addInvite = onCamera("share", (world, camera, edit, actor) => {
     );
   }
 
-  const replaced = invites.find((invite) => invite.email === email);
   if (replaced) world.remove("invite", replaced.id);
   world.put("invite", {
     id: edit.recordId,
@@ -42,7 +44,7 @@ export const addInvite = onCamera("share", (world, camera, edit, actor) => {
     email,
     role,
     status: "pending",
-    invitedBy: nameOf(membershipOf(world, camera.id, actor.userId)),
+    invitedBy: inviterName(membershipOf(world, camera.id, actor.userId)),
     createdAt: actor.now,
     expiresAt: new Date(nowMs + INVITE_LIFE_MS).toISOString(),
   });
@@ -60,13 +62,19 @@ export function revokeInvite(world, { recordId }, actor) {
   return ACCEPTED;
 }
 
+/** An answer is safe to repeat, but an acceptance does not outlive its membership. */
+const stillHolds = (world, invite, user) =>
+  invite.status !== "accepted" ||
+  Boolean(membershipOf(world, invite.cameraId, user.id));
+
 const answerInvite = (status) => (world, edit, actor) => {
   const invite = world.get("invite", edit.recordId);
   const user = world.get("user", actor.userId);
   if (!user.emailProven || invite?.email !== user.email) {
     return refuse("noAccess");
   }
-  if (invite.status === status) return ACCEPTED;
+  if (invite.status === status && stillHolds(world, invite, user))
+    return ACCEPTED;
   if (invite.expiresAt <= actor.now) return refuse("inviteExpired");
   if (invite.status !== "pending") return refuse("inviteClosed");
 

@@ -83,14 +83,18 @@ const deviceFields = z.object({
   appVersion: label,
 });
 
+// An odd name for a phone is no reason to keep its owner out.
+const ifReadable = (schema) => orNull(schema).catch(null);
+
 /** How a phone describes itself when it signs in. */
-export const deviceSchema = z.object({
-  id: idSchema.nullish(),
-  platform: z.enum(["ios", "android"]),
-  // An odd name for a phone is no reason to keep its owner out.
-  name: orNull(label).catch(null),
-  appVersion: orNull(label),
-});
+export const deviceSchema = z
+  .object({
+    id: ifReadable(idSchema),
+    platform: ifReadable(z.enum(["ios", "android"])),
+    name: ifReadable(label),
+    appVersion: ifReadable(label),
+  })
+  .prefault({});
 
 const bare = z.object({ id: idSchema, recordId: idSchema });
 const carrying = (fields) => bare.extend({ fields });

@@ -3,8 +3,8 @@ import { onCamera } from "./access.js";
 import { serverTime } from "./clock.js";
 import { ACCEPTED, refuse } from "./verdicts.js";
 
-const oldestFirst = (a, b) =>
-  Date.parse(a.placedAt) - Date.parse(b.placedAt) || (a.id < b.id ? -1 : 1);
+const isBefore = (a, b) =>
+  a.placedAt === b.placedAt ? a.id < b.id : a.placedAt < b.placedAt;
 
 function timePlaced({ placedAt, follows, resent }, history, actor) {
   const time = serverTime(placedAt, resent ? { now: actor.now } : actor);
@@ -13,17 +13,25 @@ function timePlaced({ placedAt, follows, resent }, history, actor) {
   return new Date(Date.parse(previous.placedAt) + 1).toISOString();
 }
 
-/** Each placement ends when the next begins, whatever order they arrived in. */
-function closeAllButLatest(world, cameraId) {
-  const history = world
-    .where("placement", "cameraId", cameraId)
-    .sort(oldestFirst);
-  history.forEach((placement, position) => {
-    const removedAt = history[position + 1]?.placedAt ?? null;
-    if (placement.removedAt !== removedAt) {
-      world.patch("placement", placement.id, { removedAt });
+function neighboursOf(placement, history) {
+  let previous, next;
+  for (const other of history) {
+    if (isBefore(other, placement)) {
+      if (!previous || isBefore(previous, other)) previous = other;
+    } else if (!next || isBefore(other, next)) {
+      next = other;
     }
-  });
+  }
+  return { previous, next };
+}
+
+/** Each placement ends when the next begins, whatever order they arrived in. */
+function slotIn(world, placement, history) {
+  const { previous, next } = neighboursOf(placement, history);
+  world.put("placement", { ...placement, removedAt: next?.placedAt ?? null });
+  if (previous) {
+    world.patch("placement", previous.id, { removedAt: placement.placedAt });
+  }
 }
 
 export const addPlacement = onCamera("place", (world, camera, edit, actor) => {
@@ -40,7 +48,7 @@ export const addPlacement = onCamera("place", (world, camera, edit, actor) => {
     );
   }
 
-  world.put("placement", {
+  const placement = {
     id: recordId,
     cameraId: camera.id,
     lat: fields.lat,
@@ -50,9 +58,8 @@ export const addPlacement = onCamera("place", (world, camera, edit, actor) => {
     notes: fields.notes,
     photoUrl: null,
     placedAt: timePlaced(fields, history, actor),
-    removedAt: null,
     byUserId: actor.userId,
-  });
-  closeAllButLatest(world, camera.id);
+  };
+  slotIn(world, placement, history);
   return ACCEPTED;
 });

@@ -1,6 +1,8 @@
 // What a phone read from a camera. The camera is the truth, so these never conflict.
+import { membershipOf } from "../audience.js";
 import { onCamera } from "./access.js";
 import { serverTime } from "./clock.js";
+import { countAtLastDemotion } from "./revocations.js";
 import { ACCEPTED } from "./verdicts.js";
 
 function takeReading(world, camera, { status, firmware }, actor) {
@@ -15,18 +17,26 @@ function takeReading(world, camera, { status, firmware }, actor) {
   if (firmware) world.patch("camera", camera.id, { firmware });
 }
 
-function takeDelivery(world, camera, fields) {
+/** A member whose own demotion is still on its way gains by saying that it has arrived. */
+function isImpartial(world, camera, { userId }) {
+  const { id } = membershipOf(world, camera.id, userId);
+  return countAtLastDemotion(camera, id) <= camera.revocationsDelivered;
+}
+
+function takeDelivery(world, camera, fields, actor) {
   const { revocationsDelivered, claimNumber = camera.claimNumber } = fields;
   const isProgress =
     claimNumber === camera.claimNumber &&
     revocationsDelivered > camera.revocationsDelivered &&
     revocationsDelivered <= camera.revocationCount;
-  if (isProgress) world.patch("camera", camera.id, { revocationsDelivered });
+  if (isProgress && isImpartial(world, camera, actor)) {
+    world.patch("camera", camera.id, { revocationsDelivered });
+  }
 }
 
 export const reportCamera = onCamera("view", (world, camera, edit, actor) => {
   takeReading(world, camera, edit.fields, actor);
-  takeDelivery(world, camera, edit.fields);
+  takeDelivery(world, camera, edit.fields, actor);
   return ACCEPTED;
 });
 

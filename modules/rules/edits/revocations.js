@@ -19,6 +19,10 @@ export function endMembership(world, { id, cameraId }) {
   revokePasses(world, cameraId, { membership: id });
 }
 
+/** The length of the list just after a member's last demotion, or 0. Phones are not sent `revoked`. */
+export const countAtLastDemotion = ({ revoked = [] }, membershipId) =>
+  revoked.findLastIndex(({ membership }) => membership === membershipId) + 1;
+
 const isSameHolder = (holder, other) =>
   holder.membership === other?.membership && holder.device === other?.device;
 

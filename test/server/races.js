@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
-import { test } from "node:test";
+import { it } from "node:test";
 import fc from "fast-check";
+import pg from "pg";
 import { signUp } from "../support/accounts.js";
 import {
   cameraUpdate,
@@ -8,8 +9,11 @@ import {
   newPlacement,
   statusReport,
 } from "../support/edits.js";
-import { addPlacedCamera } from "../support/scenes.js";
-import { startTestServer } from "../support/server.js";
+import {
+  addPlacedCamera,
+  expectAccepted,
+  ownerWithCamera,
+} from "../support/scenes.js";
 import { sql } from "../support/sql.js";
 
 const WRITERS = 12;
@@ -82,38 +86,55 @@ async function expectTrueView(server, person) {
   assert.deepEqual(held, await person.pullAfresh());
 }
 
-test("every feed ends up true while many writers share, move and edit at once", async (t) => {
-  const server = await startTestServer();
-  t.after(server.close);
-  const people = await Promise.all(
-    [1, 2, 3, 4, 5].map(() => signUp(server, { proven: true })),
-  );
-  const cameras = [];
-  for (const owner of people.slice(0, 2)) {
-    const pair = [await addPlacedCamera(owner), await addPlacedCamera(owner)];
-    cameras.push(
-      ...pair.map((camera) => ({ ...camera, commonSiteId: pair[0].siteId })),
+export default function races(server) {
+  it("every feed ends up true while many writers share, move and edit at once", async () => {
+    const people = await Promise.all(
+      [1, 2, 3, 4, 5].map(() => signUp(server, { proven: true })),
     );
-  }
-
-  const turn = fc.tuple(
-    fc.constantFrom(...MOVES),
-    fc.constantFrom(...cameras),
-    fc.constantFrom(...people),
-    fc.uuid(),
-  );
-  async function play(_, seed) {
-    for (const [move, camera, person, name] of fc.sample(turn, {
-      seed,
-      numRuns: MOVES_EACH,
-      unbiased: true,
-    })) {
-      const { status = 200 } = await move(camera, person, name);
-      assert.ok(status < 500);
-      if (person === people[seed]) await person.pull();
+    const cameras = [];
+    for (const owner of people.slice(0, 2)) {
+      const pair = [await addPlacedCamera(owner), await addPlacedCamera(owner)];
+      cameras.push(
+        ...pair.map((camera) => ({ ...camera, commonSiteId: pair[0].siteId })),
+      );
     }
-  }
-  await Promise.all(Array.from({ length: WRITERS }, play));
 
-  await Promise.all(people.map((person) => expectTrueView(server, person)));
-});
+    const turn = fc.tuple(
+      fc.constantFrom(...MOVES),
+      fc.constantFrom(...cameras),
+      fc.constantFrom(...people),
+      fc.uuid(),
+    );
+    async function play(_, seed) {
+      for (const [move, camera, person, name] of fc.sample(turn, {
+        seed,
+        numRuns: MOVES_EACH,
+        unbiased: true,
+      })) {
+        const { status = 200 } = await move(camera, person, name);
+        assert.ok(status < 500);
+        if (person === people[seed]) await person.pull();
+      }
+    }
+    await Promise.all(Array.from({ length: WRITERS }, play));
+
+    await Promise.all(people.map((person) => expectTrueView(server, person)));
+  });
+
+  it("one account's waiting writes leave the database to everyone else", async () => {
+    const { owner, cameraId } = await ownerWithCamera(server);
+    const slowWriter = new pg.Client(server.databaseUrl);
+    await slowWriter.connect();
+    await slowWriter.query("BEGIN");
+    await slowWriter.query("SELECT FROM cameras WHERE id = $1 FOR UPDATE", [
+      cameraId,
+    ]);
+    const waiting = Array.from({ length: WRITERS }, () =>
+      expectAccepted(owner, statusReport(cameraId)),
+    );
+    await owner.pull();
+
+    await ownerWithCamera(server).finally(() => slowWriter.end());
+    await Promise.all(waiting);
+  });
+}

@@ -1,3 +1,4 @@
+import { giveCamera, makeAccount } from "../../dev/seed/index.js";
 import { invite, signUp } from "../support/accounts.js";
 import { ownerWithCamera, rowOf, sharedCamera } from "../support/scenes.js";
 import { expect, expectAccessible, test } from "./support/fixtures.js";
@@ -129,4 +130,23 @@ test("a member leaves a camera", async ({ stack, openPhone }) => {
 
   await expect(shown(page, "No cameras yet")).toBeVisible();
   expect((await owner.pull()).membership.size).toBe(1);
+});
+
+test("on a camera's hotspot, Sharing offers the way back to the internet", async ({
+  stack,
+  openPhone,
+}) => {
+  const account = await makeAccount(stack);
+  await giveCamera(stack, account, { network: false });
+  const { page } = await openPhone({ account });
+  await openCameraScreen(page, "Files");
+  await button(page, "Connect WiFi").click();
+  await expect(shown(page, "No files on card")).toBeVisible();
+  await button(page, "Back").click();
+  await button(page, /^Sharing/).click();
+
+  await button(page, "Leave camera WiFi").click();
+  await expect(shown(page, "need the internet")).toBeHidden();
+  await sendInvite(page, "wren@example.test", "Viewer");
+  await expect(shown(page, "Pending invites")).toBeVisible();
 });

@@ -18,7 +18,7 @@ function describe({ name, platform, lastSyncAt }, now) {
   return {
     icon: "phone-portrait-outline",
     label: name || "Unnamed device",
-    detail: `${SYSTEMS[platform]} · ${synced}`,
+    detail: platform ? `${SYSTEMS[platform]} · ${synced}` : synced,
   };
 }
 

@@ -18,7 +18,9 @@ export const answer = (page, choice) =>
 export async function openCameraScreen(page, screen) {
   await button(page, /^Badger sett/).click();
   await button(page, new RegExp(`^${screen}`)).click();
-  await expect(page.getByRole("heading", { name: screen })).toBeVisible();
+  await expect(
+    page.getByRole("heading", { name: screen, exact: true }),
+  ).toBeVisible();
 }
 
 export async function confirmByEmailedCode(page, inbox) {

@@ -61,6 +61,9 @@ export function createControls({ device, http, random, toCard }) {
       return slot.card;
     },
     animalWalksBy({ type = "image", ...details } = {}) {
+      if (!memory.powered) throw new Error("The camera is switched off.");
+      if (!capture.isArmed())
+        throw new Error("The camera is outside its schedule.");
       const seconds =
         type === "video" ? memory.settings.values.videoSeconds : undefined;
       return capture.shoot({ type, seconds, visit: random.seed(), ...details });

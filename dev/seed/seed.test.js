@@ -1,20 +1,14 @@
 import assert from "node:assert/strict";
-import { mkdtemp, rm, writeFile } from "node:fs/promises";
-import { tmpdir } from "node:os";
+import { writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import { test } from "node:test";
 import { createTestDatabase } from "../../test/support/database.js";
 import { edit } from "../../test/support/edits.js";
+import { newFolder } from "../../test/support/folder.js";
 import { startStack } from "../stack.js";
 import { ensureAccount } from "./accounts.js";
 import { seed } from "./index.js";
 import { LOGINS } from "./plan.js";
-
-async function newFolder(t) {
-  const folder = await mkdtemp(join(tmpdir(), "gloaming-seed-"));
-  t.after(() => rm(folder, { recursive: true }));
-  return folder;
-}
 
 async function newDatabase(t) {
   const { url, drop } = await createTestDatabase();

@@ -1,4 +1,6 @@
+import { armedSpans } from "@gloaming/modules/rules";
 import { actionAt, currentFrame } from "../pictures/liveAction.js";
+import { wallClock } from "./clock.js";
 import { Refusal } from "./refusal.js";
 
 const LONGEST_RECORDING_MS = 30 * 60_000;
@@ -43,7 +45,16 @@ export function createCapture({ slot, clock, timers, habitat, settings }) {
     return file;
   }
 
+  function isArmed() {
+    const wall = wallClock(clock.now(), clock.utcOffsetMinutes());
+    const minute = wall.getUTCHours() * 60 + wall.getUTCMinutes();
+    return armedSpans(settings.values.schedule, wall.getUTCDay()).some(
+      ({ from, to }) => from <= minute && minute < to,
+    );
+  }
+
   return {
+    isArmed,
     startRecording,
     stopRecording,
     recordingStartMs,

@@ -101,6 +101,7 @@ export function createClaim(memory, { label, wifi }) {
     clear,
     take,
     identify,
+    isRevoked,
     applyRevocations,
     revocationCount: () => memory.revoked.length,
   };

@@ -24,9 +24,9 @@ export function createStream(device) {
     return lightAt(clock.now(), clock.utcOffsetMinutes(), nightMode);
   }
 
-  async function* frames(request) {
+  async function* frames(request, viewer) {
     let frame = 0;
-    while (stream.watchers.has(request)) {
+    while (stream.watchers.has(request) && !claim.isRevoked(viewer)) {
       frame = Math.max(frame + 1, currentFrame());
       const jpeg = await drawLiveFrame(
         habitat,
@@ -39,10 +39,10 @@ export function createStream(device) {
   }
 
   function watch(request) {
-    admit(claim, request, { role: "viewer" });
+    const viewer = admit(claim, request, { role: "viewer" });
     stream.watchers.add(request);
     const headers = { "Content-Type": "application/octet-stream" };
-    return { status: 200, headers, chunks: frames(request) };
+    return { status: 200, headers, chunks: frames(request, viewer) };
   }
 
   return stream;

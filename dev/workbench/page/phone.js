@@ -73,6 +73,13 @@ const hotspotNotice = () =>
     button("Leave", () => changePhone({ joinedSsid: null })),
   );
 
+const lastNotification = () =>
+  element(
+    "p.row.note",
+    { hidden: () => !world.phone.notification },
+    () => `Notification: ${world.phone.notification?.text}`,
+  );
+
 export function phonePanel() {
   const nextPhoneUrl = `${world.config.appUrl}/?phone=${(Number(phoneId) || 1) + 1}`;
   return [
@@ -90,6 +97,7 @@ export function phonePanel() {
       "div.card",
       {},
       hotspotNotice(),
+      lastNotification(),
       condition("Airplane mode", "airplaneMode"),
       condition("Bluetooth on", "bluetoothOn"),
       Object.entries(PERMISSIONS).map(permission),

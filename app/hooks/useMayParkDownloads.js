@@ -20,7 +20,7 @@ export default function useMayParkDownloads() {
       return confirm({
         title: `Leave ${saving.cameraName}?`,
         message: `It still has ${countOf(saving.remaining, "file")} to save. Saving carries on when you next connect to it.`,
-        confirmLabel: "Switch camera",
+        confirmLabel: nextCameraId ? "Switch camera" : "Leave",
         cancelLabel: "Keep saving",
       });
     },

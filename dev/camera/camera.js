@@ -64,7 +64,7 @@ function announcingChanges(actions, events) {
   );
 }
 
-/** A simulated camera without sockets. dev/README.md lists its options and controls. */
+/** A simulated camera without sockets. README.md, beside this file, lists its options and controls. */
 export function createCamera(options = {}) {
   const {
     seed = randomInt(2 ** 31),

@@ -5,6 +5,8 @@ import { listenOnLoopback, LOOPBACK_ORIGIN } from "../listen.js";
 import { createCamera } from "./camera.js";
 import { Refusal, replyToRefusal } from "./firmware/refusal.js";
 
+const UNSUPPORTED_DATA = 1003;
+
 // Only a browser needs these; a phone and a real camera do without.
 const allowBrowsers = cors({
   origin: LOOPBACK_ORIGIN,
@@ -58,7 +60,13 @@ export async function startAirServer(air, port) {
     });
     socket.on("close", phone.close);
     socket.on("error", () => socket.terminate());
-    socket.on("message", (text) => phone.send(JSON.parse(text)));
+    socket.on("message", (text) => {
+      try {
+        phone.send(JSON.parse(text));
+      } catch {
+        socket.close(UNSUPPORTED_DATA, "Not a message of the air.");
+      }
+    });
   });
 
   return {

@@ -8,6 +8,12 @@ export const LOGINS = {
   viewer: "viewer@gloaming.test",
 };
 
+export const DISPLAY_NAMES = {
+  owner: "Maren Holt",
+  operator: "Tomas Verbeek",
+  viewer: "Ines Carvalho",
+};
+
 /** The owner's cameras. `members` and `invited` name logins, which are also their roles. */
 export const PAIRED_CAMERAS = [
   {

@@ -3,15 +3,38 @@ import { readFile, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import { subDays } from "date-fns";
 import { invite, share } from "../../test/support/accounts.js";
-import { newPlacement, newSite } from "../../test/support/edits.js";
+import { edit, newPlacement, newSite } from "../../test/support/edits.js";
 import { readFolderCard } from "../camera/index.js";
 import { ensureAccount, PASSWORD } from "./accounts.js";
 import { pushEdits, register } from "./cameras.js";
-import { LOGINS, PAIRED_CAMERAS, UNPAIRED_CAMERAS } from "./plan.js";
+import {
+  DISPLAY_NAMES,
+  LOGINS,
+  PAIRED_CAMERAS,
+  UNPAIRED_CAMERAS,
+} from "./plan.js";
 
 async function findRecord(account, kind, isWanted) {
   const rows = await account.pull();
   return [...rows[kind].values()].find(isWanted);
+}
+
+/** The seed keeps one device: signing it out would leave every camera a revocation to deliver. */
+async function introduce(account, displayName) {
+  const user = await findRecord(
+    account,
+    "user",
+    ({ id }) => id === account.userId,
+  );
+  await pushEdits(
+    account,
+    edit("device.update", account.deviceId, { name: "Old phone" }),
+  );
+  if (user.displayName) return;
+  await pushEdits(
+    account,
+    edit("user.update", user.id, { displayName }, user.version),
+  );
 }
 
 async function ensureSite(owner, name) {
@@ -83,6 +106,7 @@ export async function seed(stack, { cardDir } = {}) {
   const accounts = {};
   for (const [role, email] of Object.entries(LOGINS)) {
     accounts[role] = await ensureAccount(stack, { email, ...lastRun[role] });
+    await introduce(accounts[role], DISPLAY_NAMES[role]);
   }
   const isKnownDatabase = lastRun.owner?.userId === accounts.owner.userId;
   for (const plan of PAIRED_CAMERAS) {

@@ -28,7 +28,7 @@ const LIGHTS = {
     glow: "#fff1cf",
     sun: { x: 470, y: 430 },
     haze: 1.25,
-    shine: tinted(0.8, 0.86, 0.98),
+    shine: tinted(0.85, 0.88, 0.93),
   },
   day: {
     sky: "#7fb4dd",
@@ -44,7 +44,7 @@ const LIGHTS = {
     glow: "#ffd27a",
     sun: { x: 1080, y: 500 },
     haze: 1.7,
-    shine: tinted(0.78, 0.53, 0.62),
+    shine: tinted(0.8, 0.59, 0.54),
   },
   infrared: {
     sky: "#040404",

@@ -15,12 +15,6 @@ export const ANIMAL_BOUNDS = [-360, -610, 720, 640];
 
 const SWING_DEGREES = 15;
 
-const FUR = `<filter id="fur" color-interpolation-filters="sRGB">
-  <feTurbulence type="fractalNoise" baseFrequency="0.07 0.24" result="hair"/>
-  <feDisplacementMap in="SourceGraphic" scale="5" xChannelSelector="R" yChannelSelector="G" result="rough"/>
-  <feColorMatrix in="hair" values="1 0 0 0 0  1 0 0 0 0  1 0 0 0 0  0 0 0 0 1"/>
-  <feComposite in2="rough" operator="arithmetic" k1="0.44" k3="0.78"/></filter>`;
-
 function coatGradient(
   id,
   { coat, feet = mix(coat, "#000000", 0.5), legs },
@@ -62,12 +56,12 @@ export function drawAnimal({ name, facing, stride }, { paint, isNight }) {
   const animal = ANIMALS[name];
   const swing = Math.sin(2 * Math.PI * stride);
   const inShadow = (colour) => paint(mix(colour, "#000000", 0.35));
-  return `${FUR}${coatGradient("coat", animal, paint)}${coatGradient("far", animal, inShadow)}
+  return `${coatGradient("coat", animal, paint)}${coatGradient("far", animal, inShadow)}
     <radialGradient id="shadow">${stops([0, "#000", 0.55], [1, "#000", 0])}</radialGradient>
     ${filled("url(#shadow)", oval(0, 0, 250, 28))}
-    <g filter="url(#fur)"><g transform="scale(${animal.scale * facing} ${animal.scale})">
+    <g transform="scale(${animal.scale * facing} ${animal.scale})">
       ${legsOf(animal, "far", -swing)}${legsOf(animal, "coat", swing)}
       ${animal.parts.map((part) => partOf(part, paint)).join("")}
       ${eyeOf(animal, isNight)}
-    </g></g>`;
+    </g>`;
 }

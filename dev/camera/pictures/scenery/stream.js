@@ -42,7 +42,7 @@ function water({ paint, random, mist, glow, sky: zenith }) {
   const deep = mix(paint("#35565a"), zenith, 0.4);
   return `${verticalGradient("water", [0, glow], [0.3, mix(mist, deep, 0.25)], [1, deep])}
     <clipPath id="course"><path d="${COURSE}"/></clipPath>
-    ${stroked(paint("#2b241a", 0.25), 12, COURSE, 0.7)}${filled("url(#water)", COURSE)}
+    ${stroked(paint("#2b241a", 0.25), 14, COURSE, 0.22)}${filled("url(#water)", COURSE)}
     <g clip-path="url(#course)">
       ${filled(paint("#1d3530", 0.2), ripples(260), 0.3)}
       ${filled(mix(glow, "#ffffff", 0.4), ripples(240), 0.5)}

@@ -104,12 +104,12 @@ export function oak(scene, x, y, height) {
     x,
     y,
     angle: -Math.PI / 2,
-    length: height * 0.3,
+    length: height * 0.27,
     width: height * 0.085,
   });
-  const crown = repeat(17, (index) => {
-    const angle = Math.PI * (0.95 + ((index * 0.37) % 1.1));
-    const reach = height * random.between(0.16, 0.44);
+  const crown = repeat(22, (index) => {
+    const angle = Math.PI * (0.95 + ((index * 0.42) % 1.1));
+    const reach = height * random.between(0.1, 0.44);
     return foliage(scene, {
       x: x + Math.cos(angle) * reach * 1.1,
       y: y - height * 0.46 + Math.sin(angle) * reach,

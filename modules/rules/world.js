@@ -1,12 +1,12 @@
-/** Ids of one kind's rows, by their value in one field. */
+/** One kind's rows, by their value in one field. */
 function createIndex(field, rows) {
-  const idsByValue = new Map();
+  const groups = new Map();
   const index = {
-    idsWith: (value) => [...(idsByValue.get(value) ?? [])],
-    drop: (row) => idsByValue.get(row[field]).delete(row.id),
+    rowsWith: (value) => [...(groups.get(value)?.values() ?? [])],
+    drop: (row) => groups.get(row[field]).delete(row.id),
     add(row) {
-      const ids = idsByValue.get(row[field]) ?? new Set();
-      idsByValue.set(row[field], ids.add(row.id));
+      const group = groups.get(row[field]) ?? new Map();
+      groups.set(row[field], group.set(row.id, row));
     },
   };
   rows?.forEach(index.add);
@@ -28,7 +28,7 @@ export function createWorld(base) {
   function where(kind, field, value) {
     indexes[kind] ??= {};
     indexes[kind][field] ??= createIndex(field, rows[kind]);
-    return indexes[kind][field].idsWith(value).map((id) => get(kind, id));
+    return indexes[kind][field].rowsWith(value);
   }
 
   function replace(kind, id, row) {

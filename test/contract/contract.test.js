@@ -27,13 +27,13 @@ const TOPICS = {
 };
 
 for (const [name, start] of Object.entries(BACKENDS)) {
-  describe(name, () => {
+  describe(name, { concurrency: true }, () => {
     const backend = {};
     before(async () => Object.assign(backend, await start()));
     after(() => backend.close());
 
     for (const [topic, defineTests] of Object.entries(TOPICS)) {
-      describe(topic, { concurrency: true }, () => defineTests(backend));
+      describe(topic, () => defineTests(backend));
     }
   });
 }

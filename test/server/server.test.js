@@ -8,12 +8,12 @@ import storage from "./storage.js";
 
 const TOPICS = { requests, rateLimits, storage, races };
 
-describe("the server on PostgreSQL", () => {
+describe("the server on PostgreSQL", { concurrency: true }, () => {
   const server = {};
   before(async () => Object.assign(server, await startTestServer()));
   after(() => server.close());
 
   for (const [topic, defineTests] of Object.entries(TOPICS)) {
-    describe(topic, () => defineTests(server));
+    describe(topic, { concurrency: false }, () => defineTests(server));
   }
 });

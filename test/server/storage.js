@@ -97,7 +97,11 @@ export default function storage(server) {
     const { owner, cameraId } = await ownerWithCamera(server);
     await owner.push(newPlacement(cameraId));
     await assert.rejects(
-      sql(server, `UPDATE placements SET "removedAt" = NULL`),
+      sql(
+        server,
+        `UPDATE placements SET "removedAt" = NULL WHERE "cameraId" = $1`,
+        [cameraId],
+      ),
       /one_open_placement/,
     );
   });

@@ -1,4 +1,5 @@
 import assert from "node:assert/strict";
+import { randomUUID } from "node:crypto";
 import { test } from "node:test";
 import fc from "fast-check";
 import {
@@ -10,6 +11,7 @@ import {
   settingsReport,
   statusReport,
 } from "../../../test/support/edits.js";
+import { LIMITS } from "../limits.js";
 import { createWorld } from "../world.js";
 import { applyEdit } from "./apply.js";
 import { parseEdit } from "./parse.js";
@@ -98,4 +100,26 @@ test("a refused edit changes nothing", () => {
     }),
     { seed: 1 },
   );
+});
+
+test("a fully shared camera takes nobody new, but an invitation can be sent again", () => {
+  const camera = newCamera();
+  const world = createWorld(layOver({}, [camera]));
+  function invite(guest) {
+    const fields = {
+      cameraId: camera.recordId,
+      email: `${guest}@example.test`,
+      role: "viewer",
+    };
+    const { outcome, code } = applyEdit(
+      world,
+      edit("invite.add", randomUUID(), fields),
+      OWNER,
+    );
+    return code ?? outcome;
+  }
+  for (let guest = 1; guest < LIMITS.peoplePerCamera; guest++) {
+    assert.equal(invite(guest), "accepted");
+  }
+  assert.deepEqual([invite("late"), invite(1)], ["limit", "accepted"]);
 });

@@ -58,6 +58,7 @@ export const addPlacement = onCamera("place", (world, camera, edit, actor) => {
     notes: fields.notes,
     photoUrl: null,
     placedAt: timePlaced(fields, history, actor),
+    removedAt: null,
     byUserId: actor.userId,
   };
   slotIn(world, placement, history);

@@ -34,6 +34,7 @@ function assemble({ platform, link, cloud }) {
   parts.summaries = createSummaries(parts);
   parts.caches = createCaches(parts);
   parts.saved = createSaved(parts);
+  parts.pictures = createPictures(parts, parts.caches.pictures);
   parts.downloads = createDownloads(parts);
   return parts;
 }
@@ -50,8 +51,8 @@ function createCard(cameraId, parts) {
 export function createSdCard(services) {
   const { platform, cloud } = services;
   const parts = assemble(services);
-  const { slot, indexes, summaries, caches, saved, downloads } = parts;
-  const pictures = createPictures(parts, caches.pictures);
+  const { slot, indexes, summaries, caches, saved, pictures, downloads } =
+    parts;
   let subscriptions = [];
 
   function onSlotChange() {

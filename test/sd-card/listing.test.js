@@ -31,6 +31,24 @@ fieldTest(
 );
 
 fieldTest(
+  "older pages wait for the thumbnails on screen",
+  cardOf(5000, { firstByteMs: 60 }),
+  async ({ card, sdCard, camera, cameraId }) => {
+    const close = card.open();
+    const { files } = await until(card.store, (now) => now.files.length > 0);
+    const before = camera.count(LIST);
+
+    const load = (file) => sdCard.pictures.load(cameraId, file, "thumb");
+    await Promise.all(files.slice(0, 30).map(load));
+
+    const pagesMeanwhile = camera.count(LIST) - before;
+    assert.ok(pagesMeanwhile <= 2, `${pagesMeanwhile} pages`);
+    await until(card.store, (now) => now.complete);
+    close();
+  },
+);
+
+fieldTest(
   "after a restart, one request finds what is new",
   cardOf(1000),
   async (field) => {

@@ -6,7 +6,8 @@ import { catchUp } from "./catchUp.js";
 const CARD_CHANGES = new Set(["wrongCard", "noCard"]);
 
 /** Keeps `view` on whichever card one camera holds, and current, while a screen has it open. */
-export function createBrowser(cameraId, view, { link, slot, summaries }) {
+export function createBrowser(cameraId, view, parts) {
+  const { link, slot, summaries, pictures } = parts;
   const { store } = view;
   let screens = 0;
   let stopWatching = null;
@@ -23,7 +24,11 @@ export function createBrowser(cameraId, view, { link, slot, summaries }) {
     }
 
     store.setState({ listing: true });
-    await catchUp(index, slot.overWifi(cameraId), { signal, onPage });
+    await catchUp(index, slot.overWifi(cameraId), {
+      signal,
+      onPage,
+      giveWay: pictures.settled,
+    });
   }
 
   async function bringUpToDate(signal) {

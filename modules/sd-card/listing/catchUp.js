@@ -4,7 +4,7 @@ import { linkFailure } from "../../camera-link/index.js";
  * Brings an index level with its card: what is new first, then whatever an
  * earlier listing did not reach, and last the files that have been deleted.
  */
-export async function catchUp(index, remote, { signal, onPage }) {
+export async function catchUp(index, remote, { signal, onPage, giveWay }) {
   async function listPage(bounds, priority) {
     const page = await remote.list(bounds, { priority, signal });
     if (page.storageId !== index.storageId) throw linkFailure("wrongCard");
@@ -18,6 +18,8 @@ export async function catchUp(index, remote, { signal, onPage }) {
 
   let page = await listNewest();
   while (index.coverage().gaps.length > 0) {
+    // Older pages can wait: the pictures on screen need every connection.
+    await giveWay(signal);
     page = await listPage(index.coverage().gaps[0], "bulk");
     if (page.newestFileId > index.coverage().topId) page = await listNewest();
   }

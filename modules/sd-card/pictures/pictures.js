@@ -1,6 +1,9 @@
 import { ignore } from "../../camera-link/index.js";
+import { withDeadline } from "../../transport/index.js";
 import { failure } from "../failures.js";
 import { createTurns, persevere } from "../timing.js";
+
+const LONGEST_WAIT_MS = 2000;
 
 const keyOf = (file, size) => `${file.key}-${size}`;
 
@@ -8,6 +11,7 @@ const keyOf = (file, size) => `${file.key}-${size}`;
 export function createPictures({ files, slot, saved }, cache) {
   const inTurn = createTurns();
   const withoutPicture = new Set();
+  const underWay = new Set();
 
   async function fetchPicture(cameraId, file, size, signal) {
     const key = keyOf(file, size);
@@ -39,15 +43,25 @@ export function createPictures({ files, slot, saved }, cache) {
 
   async function load(cameraId, file, size, { signal } = {}) {
     const work = () => findOrFetch(cameraId, file, size, signal);
+    const loading = inTurn(keyOf(file, size), work, signal);
+    underWay.add(loading);
     try {
-      return await inTurn(keyOf(file, size), work, signal);
+      return await loading;
     } catch (error) {
       const canShowItself = file.type === "photo" && !signal?.aborted;
       const keptPath = canShowItself && (await saved.findKept(file));
       if (!keptPath) throw error;
       return files.uri(keptPath);
+    } finally {
+      underWay.delete(loading);
     }
   }
 
-  return { load, peek: (file, size) => cache.peek(keyOf(file, size)) };
+  /** Waits for the pictures asked for so far, but not for one that has stalled. */
+  function settled(signal) {
+    const allSettled = () => Promise.allSettled([...underWay]);
+    return withDeadline(LONGEST_WAIT_MS, allSettled, { signal }).catch(ignore);
+  }
+
+  return { load, settled, peek: (file, size) => cache.peek(keyOf(file, size)) };
 }

@@ -4,7 +4,6 @@ const UNTRANSPILED = [
   "@?expo",
   "@react-navigation",
   "standard-navigation",
-  "@shopify/flash-list",
   "react-error-boundary",
   "geodesy",
   "p-limit",

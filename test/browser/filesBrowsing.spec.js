@@ -124,14 +124,18 @@ test("a long card is selected by drag, day or all, and scrubbed without fetching
   );
   await expect(page.getByText(/^2,500 files · /)).toBeVisible();
 
-  await page.mouse.move(...(await centreOf(tiles(page).nth(1))));
-  await page.mouse.down();
+  const devtools = await page.context().newCDPSession(page);
+  const touch = (type, ...points) =>
+    devtools.send("Input.dispatchTouchEvent", {
+      type,
+      touchPoints: points.map(([x, y]) => ({ x, y })),
+    });
+  const fifthTile = await centreOf(tiles(page).nth(4));
+  await touch("touchStart", await centreOf(tiles(page).nth(1)));
   await expect(page.getByText(/^1 selected/)).toBeVisible();
-  await page.mouse.move(...(await centreOf(tickableTiles(page).nth(4))), {
-    steps: 4,
-  });
-  await page.mouse.up();
+  await touch("touchMove", fifthTile);
   await expect(page.getByText(/^4 selected/)).toBeVisible();
+  await touch("touchEnd");
 
   await button(page, "Select all").click();
   await expect(page.getByText(/^2,500 selected/)).toBeVisible();

@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent } from "react";
 import { useStore } from "zustand";
+import useAction from "../../hooks/useAction";
 import useCameraLink from "../../hooks/useCameraLink";
 import useServices from "../../hooks/useServices";
 
@@ -20,5 +21,9 @@ export default function useCard(cameraId) {
     return card.open();
   }, [card]);
 
-  return { card, index: useStore(card.store) };
+  const refresh = useAction(async () => {
+    if (await connectWifi()) await card.refresh();
+  });
+
+  return { card, refresh, index: useStore(card.store) };
 }

@@ -2,11 +2,7 @@ import { dateOf, hasUnsetClock } from "./clock.js";
 
 const VISIT_GAP_MS = 2 * 60_000;
 
-/**
- * Days come in the order the card was written, not by date, so that the newest
- * files are on top even when the camera's clock was wrong.
- */
-export function groupByDay(files) {
+function daysInCardOrder(files) {
   const days = new Map();
   let day = null;
   let clockResets = 0;
@@ -24,6 +20,18 @@ export function groupByDay(files) {
     day.files.push(file);
   }
   return [...days.values()];
+}
+
+/**
+ * The latest day first. Days from an unset clock keep their place in the order
+ * that the card was written, so new files dated 1970 are still on top.
+ */
+export function groupByDay(files) {
+  const days = daysInCardOrder(files);
+  const earliestFirst = days
+    .filter((day) => !day.isClockUnset)
+    .sort((one, other) => (one.date < other.date ? -1 : 1));
+  return days.map((day) => (day.isClockUnset ? day : earliestFirst.pop()));
 }
 
 /** Folds triggers less than two minutes apart: one animal lingering, most likely. */

@@ -58,15 +58,15 @@ describe("days", () => {
     ]);
   });
 
-  test("appear once when the clock was put back over midnight", () => {
+  test("appear once, in date order, when the clock was put back over midnight", () => {
     const files = takenAt(
       "2027-01-06T23:40:00+01:00",
       "2027-01-07T00:20:00+01:00",
       "2027-01-06T23:10:00+01:00",
     );
     assert.deepEqual(daysOf(files), [
-      ["2027-01-06", 2],
       ["2027-01-07", 1],
+      ["2027-01-06", 2],
     ]);
   });
 });

@@ -1,5 +1,4 @@
 import { sizeOf } from "@gloaming/modules/sd-card";
-import { Failure } from "@gloaming/modules/transport";
 import useConfirm from "../../../hooks/useConfirm";
 import useHasWifi from "../../../hooks/useHasWifi";
 import useServices from "../../../hooks/useServices";
@@ -16,10 +15,8 @@ export default function useDeleteFromCard(cameraId, task) {
 
   return async (files, remove = card.deleteFiles) => {
     if (!hasWifi) {
-      throw new Failure(
-        "wifiNeeded",
-        "Connect to the camera's WiFi to delete files.",
-      );
+      toast("Connect to the camera's WiFi to delete files");
+      return false;
     }
     const amount = countOf(files.length, "file");
     const isConfirmed = await confirm({

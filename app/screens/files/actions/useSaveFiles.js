@@ -9,7 +9,7 @@ export default function useSaveFiles(cameraId) {
 
   return async (files, options) => {
     const queuedCount = await downloads.add(cameraId, files, options);
-    if (queuedCount === 0) toast("Already waiting to be saved");
+    if (queuedCount === 0) toast("Already saved or on its way");
     else tick();
   };
 }

@@ -3,7 +3,6 @@ import { useCallback, useEffect, useMemo, useRef, useState } from "react";
 import { RefreshControl } from "react-native";
 import PillRow from "../../../components/PillRow";
 import Screen from "../../../components/Screen";
-import useAction from "../../../hooks/useAction";
 import { colors } from "../../../theme";
 import { describeAmount } from "../../../utils/fileWords";
 import { formatCount } from "../../../utils/format";
@@ -35,10 +34,9 @@ function describeIndex({ files, complete, fileCount, totalBytes }) {
 
 export default function Files({ navigation, route }) {
   const { cameraId } = route.params;
-  const { card, index } = useCard(cameraId);
+  const { card, index, refresh } = useCard(cameraId);
   const [filter, setFilter] = useState(NO_FILTER);
   const grouping = useVisitGrouping();
-  const refresh = useAction(card.refresh);
   const gridRef = useRef(null);
 
   const ofKind = useFilesOfKind(index.files, filter.kind);

@@ -1,7 +1,7 @@
 import { timeOf } from "@gloaming/modules/sd-card";
 import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { useEffect, useState } from "react";
-import { ScrollView, View } from "react-native";
+import { ScrollView, useWindowDimensions, View } from "react-native";
 import IconButton from "../../../components/IconButton";
 import Screen from "../../../components/Screen";
 import useNow from "../../../hooks/useNow";
@@ -12,6 +12,8 @@ import styles from "./FileViewer.styles";
 import Filmstrip from "./Filmstrip";
 import Pager from "./Pager";
 import useCurrentFile from "./useCurrentFile";
+
+const USUAL_ASPECT = 4 / 3;
 
 /**
  * Pages through files, with the facts and actions of the one on show. `source` names
@@ -28,6 +30,7 @@ export default function FileViewer({
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const now = useNow();
+  const { width, height } = useWindowDimensions();
   const [isEnlarged, setIsEnlarged] = useState(false);
   const { group, ...current } = useCurrentFile(files, firstKey, byVisit);
   const { file, show } = current;
@@ -39,6 +42,7 @@ export default function FileViewer({
 
   const { cameraId, cameraName } = source ?? file;
   const position = `${formatCount(group.indexOf(file) + 1)} of ${formatCount(group.length)}`;
+  const pictureHeight = Math.min(width / USUAL_ASPECT, height / 2);
   const toggleEnlarged = () => setIsEnlarged(!isEnlarged);
 
   return (
@@ -53,14 +57,14 @@ export default function FileViewer({
           onPress={toggleEnlarged}
         />
       }
-      footer={<Actions cameraId={cameraId} files={[file]} />}
+      footer={<Actions key={file.key} cameraId={cameraId} files={[file]} />}
       scroll={false}
     >
       <Pager
         {...current}
         cameraId={cameraId}
         onTap={toggleEnlarged}
-        style={isEnlarged ? styles.enlarged : styles.picture}
+        style={isEnlarged ? styles.enlarged : { height: pictureHeight }}
       />
       {!isEnlarged && (
         <ScrollView contentContainerStyle={styles.details}>

@@ -12,7 +12,7 @@ export default StyleSheet.create({
     borderRadius: radii.pill,
     borderColor: colors.accent,
     borderWidth: 1.5,
-    backgroundColor: colors.scrim,
+    backgroundColor: colors.card,
   },
   note: {
     position: "absolute",

@@ -15,13 +15,15 @@ function describeFetch({ fraction, error }) {
 function ZoomablePhoto({ cameraId, file, isZoomed, children, ...zoom }) {
   const full = useFullPicture(cameraId, file);
   const [isDamaged, setIsDamaged] = useState(false);
+  // Measured, since the size that the card gives is that before EXIF rotation.
+  const [aspect, setAspect] = useState();
   const note = isDamaged
     ? "This picture is damaged and cannot be shown in full."
     : describeFetch(full);
 
   return (
     <>
-      <ZoomView {...zoom}>
+      <ZoomView {...zoom} contentAspect={aspect}>
         {children}
         {full.uri && !isDamaged && (
           <Image
@@ -30,6 +32,7 @@ function ZoomablePhoto({ cameraId, file, isZoomed, children, ...zoom }) {
             contentFit="contain"
             cachePolicy="none"
             allowDownscaling={!isZoomed}
+            onLoad={({ source }) => setAspect(source.width / source.height)}
             onError={() => setIsDamaged(true)}
             style={styles.picture}
           />

@@ -16,10 +16,13 @@ const UNPLAYABLE =
 
 function Player({ source, onError }) {
   const player = useVideoPlayer(source);
+  // Only the first time: it is ready anew after each seek, perhaps while paused.
+  const [hasLoaded, setHasLoaded] = useState(false);
   useEffect(() => {
-    player.play();
-  }, [player]);
+    if (hasLoaded) player.play();
+  }, [hasLoaded, player]);
   useEventListener(player, "statusChange", ({ status }) => {
+    if (status === "readyToPlay") setHasLoaded(true);
     if (status === "error") onError();
   });
 

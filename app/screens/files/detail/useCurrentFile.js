@@ -10,14 +10,15 @@ export default function useCurrentFile(files, firstKey, byVisit) {
   const ordered = useMemo(() => days.flatMap((day) => day.files), [days]);
   const [place, setPlace] = useState({ key: firstKey, position: 0 });
 
+  // With no key yet it follows the newest file, which may still be on its way.
+  const wantedKey = place.key ?? files[0]?.key;
   const found = useMemo(
-    () => ordered.findIndex(({ key }) => key === place.key),
-    [ordered, place.key],
+    () => ordered.findIndex(({ key }) => key === wantedKey),
+    [ordered, wantedKey],
   );
   const position =
     found < 0 ? Math.min(place.position, ordered.length - 1) : found;
   const file = ordered[position];
-  // With no key yet it follows the newest file, which may still be on its way.
   const hasMoved = file?.key !== place.key || position !== place.position;
   if (file && place.key && hasMoved) setPlace({ key: file.key, position });
 

@@ -1,5 +1,5 @@
 import { timeOf } from "@gloaming/modules/sd-card";
-import { memo } from "react";
+import { memo, useState } from "react";
 import { View } from "react-native";
 import { useStore } from "zustand";
 import Icon from "../../../components/Icon";
@@ -68,15 +68,20 @@ function Tile({
   const mark = SAVE_STATES[saveState];
   const { name, length, chip } = describeContents(files);
   const isSelecting = checked !== undefined;
+  // A browser swaps the element when its role changes, and would lose the finger that is on it.
+  const [heldRole, setHeldRole] = useState(null);
+  const role = heldRole ?? (isSelecting ? "checkbox" : "button");
   const spoken = [name, timeOf(cover), length, isNew && "New", mark.label];
 
   return (
     <Touchable
-      role={isSelecting ? "checkbox" : "button"}
+      role={role}
       aria-checked={checked}
       aria-label={spoken.filter(Boolean).join(", ")}
       delayLongPress={LONG_PRESS_MS}
       onPress={() => (isSelecting ? onToggle(files) : onOpen(cover))}
+      onPressIn={() => setHeldRole(role)}
+      onPressOut={() => setHeldRole(null)}
       onLongPress={() => onHold(files)}
       style={[styles.tile, size]}
     >

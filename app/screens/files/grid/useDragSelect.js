@@ -1,5 +1,6 @@
 import { select } from "@gloaming/modules/sd-card";
 import { useEffect, useEffectEvent, useState } from "react";
+import { Platform } from "react-native";
 import { Gesture } from "react-native-gesture-handler";
 import { clamp } from "react-native-reanimated";
 import { tick } from "../../../utils/haptics";
@@ -14,9 +15,23 @@ function edgePull(y, viewHeight) {
   return clamp(intoEdge / EDGE_POINTS, -1, 1);
 }
 
+/** On the phone an active gesture stops the scroll view by itself. A browser has to be told. */
+function useTouchScrollLock(isLocked) {
+  const onMove = useEffectEvent((event) => {
+    if (isLocked && event.cancelable) event.preventDefault();
+  });
+  useEffect(() => {
+    if (Platform.OS !== "web") return;
+    const listener = (event) => onMove(event);
+    document.addEventListener("touchmove", listener, { passive: false });
+    return () => document.removeEventListener("touchmove", listener);
+  }, []);
+}
+
 /** Hold a tile, then drag over others to select them. Near an edge the grid scrolls on. */
 export default function useDragSelect({ layout, metrics, scroll, selection }) {
   const [drag, setDrag] = useState(null);
+  useTouchScrollLock(drag !== null);
 
   function tileUnder({ x, y }) {
     if (layout.height === 0) return null;

@@ -28,7 +28,7 @@ export default function useSelection(shownFiles) {
   );
 
   // Back first leaves the selection, as it does in the phone's own gallery.
-  usePreventRemove(isActive, ({ data }) => {
+  usePreventRemove(isActive && shownFiles.length > 0, ({ data }) => {
     if (data.action.type === "GO_BACK") setKeys(null);
     else navigation.dispatch(data.action);
   });

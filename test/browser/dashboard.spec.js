@@ -1,22 +1,11 @@
 import { CARD_CASES } from "../../dev/camera/index.js";
-import { giveCamera, makeAccount } from "../../dev/seed/index.js";
 import { edit } from "../support/edits.js";
+import { openDashboard } from "./support/dashboard.js";
 import { expect, expectAccessible, test } from "./support/fixtures.js";
 import { expectVideoPlaying } from "./support/live.js";
 import { button } from "./support/places.js";
 
 const tile = (page, name) => page.getByRole("group", { name });
-
-async function openDashboard({ stack, openPhone }, cameraOptions) {
-  const account = await makeAccount(stack);
-  const { camera } = await giveCamera(stack, account, {
-    name: "Heron bend",
-    ...cameraOptions,
-  });
-  const phone = await openPhone({ account });
-  await phone.page.getByRole("button", { name: /Heron bend/ }).click();
-  return { ...phone, account, camera };
-}
 
 async function connect(page) {
   await button(page, "Connect").click();
@@ -57,7 +46,7 @@ test("a low battery and a nearly full, full or missing card each show", async ({
 }) => {
   const { page, camera } = await openDashboard(
     { stack, openPhone },
-    { batteryPct: 15, card: CARD_CASES.nearlyFull },
+    { camera: { batteryPct: 15, card: CARD_CASES.nearlyFull } },
   );
   await connect(page);
   await expect(page.getByText("The battery is low.")).toBeVisible();

@@ -25,7 +25,7 @@ const NOTES = {
   rejected: ({ reason }) => trouble(`Not changed. ${reason}`),
   unsent: ({ held }) => trouble(`Not applied. On the camera: ${held}`),
   unconfirmed: ({ held }) =>
-    trouble(`The camera did not confirm this. Last known: ${held}`),
+    trouble(`No answer from the camera. It had: ${held}`),
   conflict: ({ held }) =>
     trouble(`Someone else has changed this meanwhile. On the camera: ${held}`),
   changedElsewhere: () => ({

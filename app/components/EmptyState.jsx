@@ -13,7 +13,7 @@ export default function EmptyState({
 }) {
   return (
     <View style={[styles.state, style]}>
-      <Emblem icon={icon} busy={busy} />
+      {Boolean(icon || busy) && <Emblem icon={icon} busy={busy} />}
       <Text
         role="heading"
         aria-level={2}

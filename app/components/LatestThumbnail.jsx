@@ -1,16 +1,12 @@
 import { View } from "react-native";
-import { useStore } from "zustand";
-import useServices from "../hooks/useServices";
+import useLatestFile from "../hooks/useLatestFile";
 import Icon from "./Icon";
 import styles from "./LatestThumbnail.styles";
 import Thumbnail from "./Thumbnail";
 
 /** The newest picture on a camera's card. Children are drawn over it. */
 export default function LatestThumbnail({ cameraId, large, style, children }) {
-  const latest = useStore(
-    useServices().sdCard.summaries.store,
-    (state) => state.byCamera.get(cameraId)?.latest,
-  );
+  const latest = useLatestFile(cameraId);
 
   return (
     <View style={[styles.frame, style]}>

@@ -28,6 +28,10 @@ export default function useCameraLink(cameraId) {
     [link, connect],
   );
 
+  async function disconnect() {
+    if (await mayParkDownloads()) await link.disconnect();
+  }
+
   return {
     ...state,
     connected,
@@ -36,7 +40,7 @@ export default function useCameraLink(cameraId) {
     connect,
     connectWifi,
     cancelWifi: connected ? link.dropWifi : link.disconnect,
-    disconnect: link.disconnect,
+    disconnect,
   };
 }
 

@@ -18,9 +18,9 @@ export default function useMayParkDownloads() {
       if (!saving) return true;
 
       return confirm({
-        title: `Leave ${saving.cameraName}?`,
+        title: `Disconnect from ${saving.cameraName}?`,
         message: `It still has ${countOf(saving.remaining, "file")} to save. Saving carries on when you next connect to it.`,
-        confirmLabel: nextCameraId ? "Switch camera" : "Leave",
+        confirmLabel: nextCameraId ? "Switch camera" : "Disconnect",
         cancelLabel: "Keep saving",
       });
     },

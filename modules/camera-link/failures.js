@@ -22,12 +22,16 @@ const MESSAGES = {
   notConnected: "Connect to the camera first.",
   wifiNeeded: "This needs a WiFi link to the camera.",
   wifiLost: "The WiFi link was lost. Move closer and connect again.",
+  wifiBusy:
+    "The camera is busy sending a file. Pause saving, or move closer with Bluetooth on, and try again.",
   wifiDidNotStart:
     "The camera's WiFi did not start. Check its batteries and try again.",
   hotspotUnreachable:
     "The camera does not answer on its WiFi. If your phone asks whether Gloaming may use the local network, allow it.",
   networkUnreachable:
     "The camera is on a network that this phone cannot reach. Join the same WiFi and try again.",
+  offItsNetwork:
+    "The camera cannot join its local network. Check that the router is on. If its name or password has changed, the owner can change the camera's WiFi in Settings.",
   wrongPassword: "The network refused that password. Type it again.",
   networkNotFound:
     "The camera cannot find that network. Check the name, or move the camera closer to the router.",

@@ -65,12 +65,12 @@ export function createCameraLink({ platform, cloud }) {
     await session.connect();
   }
 
-  /** Resolves with whether the camera was connected, and so cleared for its next owner. */
+  /** Resolves with whether the camera was cleared too. If not, the server will release it. */
   async function removeCamera(cameraId) {
     const canClear = isConnected(stateFor(store.getState(), cameraId));
-    if (canClear) await session.clearClaim();
+    const wasCleared = canClear && (await session.clearClaim());
     await cloud.removeCamera(cameraId);
-    return canClear;
+    return wasCleared;
   }
 
   function stop() {

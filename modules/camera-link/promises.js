@@ -1,3 +1,10 @@
+import { withDeadline } from "../transport/index.js";
+import { ignore } from "./failures.js";
+
+/** For work that is worth a short wait, and whose failure changes nothing. */
+export const tryFor = (limitMs, work, options) =>
+  withDeadline(limitMs, work, options).catch(ignore);
+
 /** `Promise.withResolvers`, which Node 20 lacks. */
 export function deferred() {
   const parts = {};

@@ -6,7 +6,7 @@ export const toRecordStatus = (status) => ({
   recording: status.recording,
   temperatureC: status.temperatureC,
   reportedAt: status.reportedAt,
-  cardState: status.card,
+  cardState: status.cardState,
   storageId: status.storageId,
   newestFileId: status.newestFileId,
   fileCount: status.fileCount,

@@ -13,8 +13,8 @@ let backend;
 before(async () => (backend = await startMemoryBackend()));
 after(() => backend.close());
 
-/** A camera that its owner has paired, and a way to bring more phones to it. */
-async function ownedCamera(t) {
+/** An unpaired camera, and a way to bring phones to it. */
+function newCamera(t) {
   const camera = createCamera();
   const air = createAir([camera]);
 
@@ -28,6 +28,12 @@ async function ownedCamera(t) {
     return { ...phone, link, pair: pairingUser({ link, camera }).pair };
   }
 
+  return { camera, arrive };
+}
+
+/** The same once its owner has paired it. */
+async function ownedCamera(t) {
+  const { camera, arrive } = newCamera(t);
   const owner = await arrive();
   const { cameraId } = await owner.pair();
   await owner.cloud.syncNow();
@@ -154,4 +160,39 @@ test("a change of role takes hold on a link that is already open", async (t) => 
 
   await assert.rejects(member.link.takePhoto(), { code: "roleTooLow" });
   assert.equal(camera.card.files.length, 1);
+});
+
+test("a camera paired and removed with no signal can be paired again once there is one", async (t) => {
+  const { camera, arrive } = newCamera(t);
+  const owner = await arrive();
+  owner.cloud.setPaused(true);
+  await owner.link.removeCamera((await owner.pair()).cameraId);
+
+  // The signal is back, but sync has not noticed by itself.
+  const { syncNow } = owner.cloud;
+  t.mock.method(owner.cloud, "syncNow", () => {
+    owner.cloud.setPaused(false);
+    return syncNow();
+  });
+  const { state, error } = await owner.pair();
+
+  assert.deepEqual([state, error], ["done", null]);
+  assert.equal(camera.describe().claimNumber, 2);
+});
+
+test("a link to a camera that was paired offline outlasts its first sync", async (t) => {
+  const { camera, arrive } = newCamera(t);
+  const owner = await arrive();
+  owner.set({ airplaneMode: true });
+  const { cameraId } = await owner.pair();
+  await owner.link.connect(cameraId);
+
+  owner.set({ airplaneMode: false });
+  await owner.cloud.syncNow();
+  const second = await arrive(owner.account);
+  await second.link.connect(cameraId);
+  await Promise.all([owner.link.takePhoto(), second.link.takePhoto()]);
+
+  assert.deepEqual(owner.state().refused, []);
+  assert.equal(camera.card.files.length, 2);
 });

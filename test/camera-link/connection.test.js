@@ -48,11 +48,11 @@ test("a full card and a missing one each have their own message", async (t) => {
 
   camera.card.fill();
   await assert.rejects(time.settle(link.takePhoto()), /card is full/);
-  assert.equal(state().status.card, "full");
+  assert.equal(state().status.cardState, "full");
 
   camera.ejectCard();
   await assert.rejects(time.settle(link.startRecording()), /no SD card/);
-  assert.equal(state().status.card, "missing");
+  assert.equal(state().status.cardState, "missing");
 });
 
 test("changes on the camera reach the screen and the camera's record", async (t) => {
@@ -139,4 +139,14 @@ test("leaving at any moment of connecting leaves nothing behind", async (t) => {
     assert.ok(!phone.store.getState().boundToWifi);
     assert.deepEqual([state().bluetooth, state().wifi], ["off", "off"]);
   }
+});
+
+test("a camera that dies as it is being removed still leaves the list", async (t) => {
+  const { link, time, camera, cloud, cameraId } = await connectedScene(t);
+  camera.addFault({ on: "request", kind: "silence", times: Infinity });
+
+  const wasCleared = await time.settle(link.removeCamera(cameraId));
+
+  assert.equal(wasCleared, false);
+  assert.equal(cloud.store.getState().rows.camera.size, 0);
 });

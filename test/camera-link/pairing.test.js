@@ -2,7 +2,12 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { shouldToggleBluetooth } from "@gloaming/modules/camera-link";
 import { LOCAL_NETWORK } from "../../dev/camera/index.js";
-import { besideCamera, networkDetails, pairingUser } from "./scenes.js";
+import {
+  besideCamera,
+  expectNothingLeft,
+  networkDetails,
+  pairingUser,
+} from "./scenes.js";
 
 const CODE = "481516";
 const WRONG_CODE = "000000";
@@ -109,6 +114,22 @@ test("switching Bluetooth on carries on by itself", async (t) => {
   await time.until(() => user.session().cameras.length === 1);
 });
 
+for (const [count, step] of ["choose", "enterCode", "chooseWifi"].entries()) {
+  test(`Bluetooth going off before ${step} is named, and its return starts again`, async (t) => {
+    const { user, phone, time } = await pairingScene(t);
+    await user.search();
+    for (const earlier of ["choose", "enterCode"].slice(0, count))
+      await user[earlier]();
+
+    phone.set({ bluetoothOn: false });
+    await time.pass(100);
+    assert.equal((await user[step]()).error.code, "bluetoothOff");
+    phone.set({ bluetoothOn: true });
+
+    await time.until(() => user.session().state === "scanning");
+  });
+}
+
 test("five wrong codes block entry for 60 s, and Retry does not lift it", async (t) => {
   const { user, camera, time } = await pairingScene(t);
   await reachCode(user);
@@ -162,10 +183,39 @@ test("a claim that was left half done can be finished offline", async (t) => {
   await reachCode(scene.user);
   await scene.user.enterCode();
   await scene.user.chooseWifi();
+  scene.camera.dropLinks();
   await scene.time.settle(scene.user.pairing.close());
 
   assert.equal((await pairingUser(scene).pair()).state, "done");
   assert.equal(scene.camera.describe().claimNumber, 1);
+});
+
+test("stopping before the camera is saved leaves it free for any phone", async (t) => {
+  const scene = await pairingScene(t, { profile: "field" });
+  await reachCode(scene.user);
+  await scene.user.enterCode();
+  await scene.user.chooseWifi();
+
+  await scene.time.settle(scene.user.pairing.close());
+
+  assert.equal(scene.camera.describe().claimed, false);
+  await expectNothingLeft(scene);
+});
+
+test("stopping never clears a claim that is saved, or being saved", async (t) => {
+  const { user, time, camera } = await pairingScene(t);
+  await reachCode(user);
+  await user.enterCode();
+  await user.chooseWifi();
+  await time.settle(Promise.all([user.name(), user.pairing.close()]));
+
+  await reachCode(user);
+  await user.enterCode();
+  await user.chooseWifi();
+  await time.settle(user.pairing.close());
+
+  const { claimed, claimNumber } = camera.describe();
+  assert.deepEqual([claimed, claimNumber], [true, 1]);
 });
 
 test("pairing one's own camera again keeps its record and its claim", async (t) => {

@@ -1,4 +1,6 @@
 import assert from "node:assert/strict";
+import { ignore } from "@gloaming/modules/camera-link";
+import { sleep } from "@gloaming/modules/transport";
 import { createAir, createCamera } from "../../dev/camera/index.js";
 import { adopt, phoneInTheField } from "../support/link.js";
 import { startVirtualTime } from "../support/virtualTime.js";
@@ -41,6 +43,18 @@ export async function connectedScene(t, { role, ...cameraOptions } = {}) {
   const cameraId = await adopt(scene.cloud, scene.camera, role);
   await scene.time.settle(scene.link.connect(cameraId));
   return { ...scene, cameraId, state: scene.link.store.getState };
+}
+
+/** Takes up one of the camera's connections as a huge file would. Returns the way to stop. */
+export function downloadEndlessly({ link }) {
+  const download = new AbortController();
+  async function trickle({ signal, extend }) {
+    for (;;) await sleep(1000, signal).then(extend);
+  }
+
+  const options = { priority: "bulk", signal: download.signal };
+  link.camera().files.readWhole({ id: 1 }, options, trickle).catch(ignore);
+  return () => download.abort();
 }
 
 export async function expectNothingLeft({ air, cameras, platform, time }) {

@@ -4,6 +4,7 @@ import IconButton from "../../components/IconButton";
 import Row from "../../components/Row";
 import Section from "../../components/Section";
 import Sheet from "../../components/Sheet";
+import Spinner from "../../components/Spinner";
 import useLeaveCamera from "../../hooks/useLeaveCamera";
 import EditCameraSheet from "./EditCameraSheet";
 import useRemoveCamera from "./useRemoveCamera";
@@ -20,6 +21,7 @@ export default function CameraMenu({ camera, link }) {
   };
   const mayRemove = can(camera.role, "remove");
 
+  if (remove.busy) return <Spinner />;
   return (
     <>
       <IconButton
@@ -54,7 +56,7 @@ export default function CameraMenu({ camera, link }) {
             icon={mayRemove ? "trash-outline" : "exit-outline"}
             label={mayRemove ? "Remove camera" : "Leave camera"}
             right={null}
-            onPress={closeAnd(mayRemove ? remove : leave)}
+            onPress={closeAnd(mayRemove ? remove.run : leave)}
           />
         </Section>
       </Sheet>

@@ -2,9 +2,9 @@ import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 import Button from "../../components/Button";
 import Icon from "../../components/Icon";
-import IconButton from "../../components/IconButton";
 import LatestThumbnail from "../../components/LatestThumbnail";
 import Text from "../../components/Text";
+import useLatestFile from "../../hooks/useLatestFile";
 import { describeLink } from "../../utils/linkWords";
 import styles from "./Hero.styles";
 
@@ -32,25 +32,28 @@ function RecordingChip({ recording, isLive }) {
 /** The camera's latest picture, under its connection and the way into Live view. */
 export default function Hero({ cameraId, link, status }) {
   const navigation = useNavigation();
+  const shownId = useLatestFile(cameraId)?.id ?? 0;
+  // Bluetooth tells of a new picture, but only WiFi can bring it.
+  const hasUnseenPicture = link.connected && status.newestFileId > shownId;
 
   return (
     <View style={styles.hero}>
       <LatestThumbnail large cameraId={cameraId} style={styles.picture} />
-      <View style={[styles.edge, styles.top]}>
+      <View style={styles.top}>
         <Chip
           tone={link.connected ? "accent" : "secondary"}
           {...describeLink(link)}
         />
-        {link.connected && link.wifi === "off" && (
-          <IconButton
-            icon="wifi"
-            label="Use WiFi"
-            tone="accent"
-            style={styles.overPicture}
-            onPress={link.connectWifi}
-          />
-        )}
       </View>
+      {hasUnseenPicture && link.wifi === "off" && !link.wifiError && (
+        <Button
+          compact
+          icon="wifi"
+          label="Show latest picture"
+          style={styles.centred}
+          onPress={link.connectWifi}
+        />
+      )}
       <View style={styles.edge}>
         <Button
           compact

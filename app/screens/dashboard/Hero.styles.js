@@ -1,5 +1,5 @@
 import { StyleSheet } from "react-native";
-import { colors, radii, spacing } from "../../theme";
+import { colors, radii, spacing, TAP_SIZE } from "../../theme";
 
 export default StyleSheet.create({
   hero: {
@@ -15,7 +15,8 @@ export default StyleSheet.create({
     justifyContent: "space-between",
     gap: spacing.gap,
   },
-  top: { alignItems: "flex-start" },
+  top: { minHeight: TAP_SIZE, alignItems: "flex-start" },
+  centred: { alignSelf: "center" },
   chip: {
     flexDirection: "row",
     alignItems: "center",

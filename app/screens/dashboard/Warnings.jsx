@@ -8,18 +8,17 @@ import Notice from "../../components/Notice";
 
 function CardWarning({ camera, status }) {
   const navigation = useNavigation();
-  const card = status.card ?? status.cardState;
   const freeUp = can(camera.role, "deleteFiles") && {
     actionLabel: "Free up space",
     onAction: () => navigation.navigate("FreeUpSpace", { cameraId: camera.id }),
   };
 
-  if (card === "missing") {
+  if (status.cardState === "missing") {
     const message =
       "No SD card. The camera keeps nothing until you put one in.";
     return <Notice tone="danger" message={message} />;
   }
-  if (card === "full") {
+  if (status.cardState === "full") {
     const message = "The SD card is full, so new visitors are being missed.";
     return <Notice tone="danger" message={message} {...freeUp} />;
   }

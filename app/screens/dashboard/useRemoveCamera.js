@@ -1,4 +1,4 @@
-import useConfirm from "../../hooks/useConfirm";
+import useConfirmedAction from "../../hooks/useConfirmedAction";
 import useServices from "../../hooks/useServices";
 import useToast from "../../hooks/useToast";
 
@@ -10,18 +10,15 @@ const KEPT =
 
 export default function useRemoveCamera(camera, isConnected) {
   const { link } = useServices();
-  const confirm = useConfirm();
   const toast = useToast();
 
-  return async function remove() {
-    const isConfirmed = await confirm({
-      title: `Remove ${camera.name}?`,
-      message: `${LOSS}\n\n${isConnected ? CLEARED : KEPT}`,
-      confirmLabel: "Remove",
-      destructive: true,
-    });
-    if (!isConfirmed) return;
+  const question = {
+    title: `Remove ${camera.name}?`,
+    message: `${LOSS}\n\n${isConnected ? CLEARED : KEPT}`,
+    confirmLabel: "Remove",
+  };
 
+  return useConfirmedAction(question, async () => {
     try {
       const wasCleared = await link.removeCamera(camera.id);
       const lostLinkMeanwhile = isConnected && !wasCleared;
@@ -29,5 +26,5 @@ export default function useRemoveCamera(camera, isConnected) {
     } catch (error) {
       toast(error.message);
     }
-  };
+  });
 }

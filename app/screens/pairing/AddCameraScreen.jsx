@@ -20,8 +20,8 @@ const STEP_BY_STATE = {
 };
 
 const LEAVING = {
-  title: "Stop adding this camera?",
-  message: "It is not in your list yet. You can add it later from this phone.",
+  title: "Stop pairing this camera?",
+  message: "You will need its code to start again.",
   confirmLabel: "Stop",
   cancelLabel: "Carry on",
 };

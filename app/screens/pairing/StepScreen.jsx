@@ -1,7 +1,6 @@
 import { View } from "react-native";
-import Emblem from "../../components/Emblem";
+import EmptyState from "../../components/EmptyState";
 import Screen from "../../components/Screen";
-import Text from "../../components/Text";
 import styles from "./StepScreen.styles";
 import useHasRoom from "./useHasRoom";
 
@@ -36,20 +35,13 @@ export default function StepScreen({
           />
         ))}
       </View>
-      <View style={styles.heading}>
-        {(hasRoom || busy) && <Emblem icon={icon} busy={busy} />}
-        <Text
-          role="heading"
-          aria-level={2}
-          variant="display"
-          style={styles.words}
-        >
-          {title}
-        </Text>
-        <Text tone="secondary" style={styles.words}>
-          {message}
-        </Text>
-      </View>
+      <EmptyState
+        icon={hasRoom ? icon : null}
+        busy={busy}
+        title={title}
+        message={message}
+        style={styles.heading}
+      />
       {children}
     </Screen>
   );

@@ -10,11 +10,5 @@ export default StyleSheet.create({
     backgroundColor: colors.raised,
   },
   reached: { backgroundColor: colors.accent },
-  heading: {
-    alignItems: "center",
-    gap: spacing.small,
-    paddingTop: spacing.large,
-    paddingBottom: spacing.gap,
-  },
-  words: { maxWidth: 340, textAlign: "center" },
+  heading: { flexGrow: 0, paddingHorizontal: 0, paddingBottom: spacing.gap },
 });

@@ -56,7 +56,7 @@ function WifiRow({ camera }) {
 
 function whyNotFormat(status) {
   if (!status) return "Connect to format the card.";
-  if (status.card === "missing") return "There is no card in the camera.";
+  if (status.cardState === "missing") return "There is no card in the camera.";
   return status.recording ? "Stop the recording first." : null;
 }
 

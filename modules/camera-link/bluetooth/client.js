@@ -1,5 +1,6 @@
-import { untilAborted, withDeadline } from "../../transport/index.js";
-import { failure, ignore } from "../failures.js";
+import { untilAborted } from "../../transport/index.js";
+import { failure } from "../failures.js";
+import { tryFor } from "../promises.js";
 
 const START_LIMIT_MS = 10_000;
 const DESTROY_LIMIT_MS = 2000;
@@ -50,7 +51,7 @@ export function createClient({ BleManager, requestPermission }, timeStep) {
     if (!manager) return;
     const dying = manager;
     manager = null;
-    await withDeadline(DESTROY_LIMIT_MS, () => dying.destroy()).catch(ignore);
+    await tryFor(DESTROY_LIMIT_MS, () => dying.destroy());
     // After a destroy that failed or hung, the constructor would hand it back for good.
     BleManager.sharedInstance = null;
   }

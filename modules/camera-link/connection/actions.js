@@ -1,6 +1,9 @@
+import { withDeadline } from "../../transport/index.js";
 import { ignore, isLinkFault } from "../failures.js";
 import { shared } from "../promises.js";
 import { applyWifi } from "../wifi/cameraWifi.js";
+
+const CLEAR_LIMIT_MS = 8000;
 
 /** What the user can have a session's camera do. */
 export function createActions(session) {
@@ -27,12 +30,18 @@ export function createActions(session) {
     await withFreshStatus(() => applyWifi(control, details, signal));
   }
 
+  /** Resolves with whether the camera is known to be unclaimed now. */
   async function clearClaim() {
     try {
-      await control.unclaim({ signal });
+      await withDeadline(
+        CLEAR_LIMIT_MS,
+        (deadline) => control.unclaim({ signal: deadline.signal }),
+        { signal },
+      );
+      return true;
     } catch (error) {
       // The answer to a repeat, when the first try worked but its reply was lost.
-      if (error.code !== "passInvalid") throw error;
+      return error.code === "passInvalid";
     }
   }
 

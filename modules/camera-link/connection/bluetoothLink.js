@@ -49,5 +49,11 @@ export function createBluetoothLink({ serial, radio, greet, publish }) {
     keeper.need().catch(ignore);
   }
 
-  return { ...keeper, recover };
+  function drop() {
+    const dropped = keeper.drop();
+    publish({ bluetooth: "off" });
+    return dropped;
+  }
+
+  return { ...keeper, drop, recover };
 }

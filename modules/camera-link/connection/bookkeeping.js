@@ -1,13 +1,15 @@
+import pLimit from "p-limit";
 import { can } from "../../rules/index.js";
 import { toRecordStatus, toRecordWifi } from "../records.js";
 
 const REPORT_AT_LEAST_EVERY_MS = 60_000;
 
-const holds = (record, fields) =>
+const matches = (record, fields) =>
   Object.entries(fields).every(([key, value]) => record?.[key] === value);
 
 /** Carries news both ways between a connected camera and its record in the cloud. */
 export function createBookkeeping({ cloud, getRecord, control, camera }) {
+  const inTurn = pLimit(1);
   let reported = { news: null, at: 0 };
   let reportedWifi = null;
   let reportedSettingsVersion = null;
@@ -17,7 +19,7 @@ export function createBookkeeping({ cloud, getRecord, control, camera }) {
   async function reportStatus(record, status) {
     const { reportedAt, temperatureC, ...news } = toRecordStatus(status);
     const isDue = Date.now() - reported.at >= REPORT_AT_LEAST_EVERY_MS;
-    if (!isDue && holds(reported.news, news)) return;
+    if (!isDue && matches(reported.news, news)) return;
 
     reported = { news, at: Date.now() };
     await cloud.reportStatus(record.id, {
@@ -26,8 +28,11 @@ export function createBookkeeping({ cloud, getRecord, control, camera }) {
   }
 
   async function reportWifi(record, status) {
+    // It has no address yet, and others may still reach it at its last one.
+    if (status.wifi.phase === "starting") return;
+
     const fields = toRecordWifi(status.wifi);
-    const isNews = !holds(record, fields) && !holds(reportedWifi, fields);
+    const isNews = !matches(record, fields) && !matches(reportedWifi, fields);
     if (!isNews || !can(record.role, "edit")) return;
 
     reportedWifi = fields;
@@ -69,8 +74,7 @@ export function createBookkeeping({ cloud, getRecord, control, camera }) {
     }
   }
 
-  /** Never rejects: whatever fails is tried again with the next status. */
-  return async function exchangeNews(status, signal) {
+  async function exchangeNews(status, signal) {
     const record = getRecord();
     if (!record) return;
     await Promise.allSettled([
@@ -80,5 +84,8 @@ export function createBookkeeping({ cloud, getRecord, control, camera }) {
       reportSettings(record, status, signal),
       reportFirmware(record, signal),
     ]);
-  };
+  }
+
+  /** Never rejects: whatever fails is tried again with the next status. */
+  return (status, signal) => inTurn(exchangeNews, status, signal);
 }

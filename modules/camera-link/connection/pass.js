@@ -1,5 +1,5 @@
-import { withDeadline } from "../../transport/index.js";
-import { failure, ignore, isPassRefused } from "../failures.js";
+import { failure, isPassRefused } from "../failures.js";
+import { tryFor } from "../promises.js";
 
 const SYNC_LIMIT_MS = 4000;
 
@@ -15,8 +15,7 @@ export function createPass(cloud, cameraId, signal) {
     }
 
     if (await adoptStored()) return true;
-    const sync = () => cloud.syncNow();
-    await withDeadline(SYNC_LIMIT_MS, sync, { signal }).catch(ignore);
+    await tryFor(SYNC_LIMIT_MS, () => cloud.syncNow(), { signal });
     return adoptStored();
   }
 

@@ -7,6 +7,7 @@ import { shared } from "../promises.js";
 import { createBluetoothLink } from "./bluetoothLink.js";
 import { createBookkeeping } from "./bookkeeping.js";
 import { createPass } from "./pass.js";
+import { createRouter } from "./router.js";
 import { createStatusLog } from "./statusLog.js";
 import { createWifiLink } from "./wifiLink.js";
 
@@ -47,7 +48,8 @@ export function createSession(cameraId, parts) {
     getControl: () => control,
     getAddress: () => getRecord()?.address,
   });
-  const wire = createWire({ serial, bluetooth, wifi, pass, crypto });
+  const router = createRouter({ bluetooth, wifi });
+  const wire = createWire({ serial, router, wifi, pass, crypto });
   const control = createControl(wire);
   const camera = createOscCamera(wire);
   const exchangeNews = createBookkeeping({ cloud, getRecord, control, camera });
@@ -59,20 +61,29 @@ export function createSession(cameraId, parts) {
     await link.need();
   }
 
+  async function bringUpEither() {
+    try {
+      if (await wifi.findOnNetwork(signal)) return await bringUp(wifi);
+    } catch (error) {
+      if (isPassRefused(error)) throw error;
+    }
+    return bringUp(bluetooth);
+  }
+
   const connect = shared(async () => {
     if (isUp()) return;
-    publish({ bluetooth: "connecting", error: null, wifiError: null });
+    publish({ isFinding: true, error: null, wifiError: null });
     try {
       await parts.previousClosed;
       await pass.load();
-      const isOnNetwork = await wifi.findOnNetwork(signal);
-      await bringUp(isOnNetwork ? wifi : bluetooth);
-      if (!bluetooth.channel()) publish({ bluetooth: "off" });
+      await bringUpEither();
     } catch (error) {
-      publish({ bluetooth: "off", error, wifiError: null });
+      publish({ isFinding: false, error, wifiError: null });
       throw error;
     }
-    await exchangeNews(statusLog.latest(), signal);
+    publish({ isFinding: false });
+    // Not awaited: over Bluetooth it takes seconds, and the camera is usable meanwhile.
+    exchangeNews(statusLog.latest(), signal);
   });
 
   async function refreshStatus() {
@@ -94,7 +105,7 @@ export function createSession(cameraId, parts) {
       if (isLinkFault(error)) bluetooth.channel()?.close();
       if (!isPassRefused(error)) return;
       await dropLinks();
-      publish({ bluetooth: "off", error });
+      publish({ error });
     }
   }
 

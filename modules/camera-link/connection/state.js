@@ -1,5 +1,6 @@
 export const IDLE = {
   cameraId: null,
+  isFinding: false,
   bluetooth: "off",
   wifi: "off",
   hotspot: null,
@@ -11,8 +12,11 @@ export const IDLE = {
 export const isConnected = ({ bluetooth, wifi }) =>
   bluetooth === "connected" || wifi === "connected";
 
-export const isConnecting = (state) =>
-  !isConnected(state) && (state.bluetooth !== "off" || state.wifi !== "off");
+export function isConnecting(state) {
+  const { isFinding, bluetooth, wifi } = state;
+  if (isConnected(state)) return false;
+  return isFinding || bluetooth !== "off" || wifi !== "off";
+}
 
 /** The link's state as it concerns one camera. */
 export const stateFor = (state, cameraId) =>

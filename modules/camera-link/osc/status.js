@@ -1,6 +1,6 @@
 const BYTES_PER_MB = 1e6;
 
-function cardCondition(state) {
+function cardStateOf(state) {
   if (state._storageID === null) return "missing";
   return state._cameraError.includes("MEMORY_FULL") ? "full" : "ready";
 }
@@ -19,7 +19,7 @@ export function toStatus(state, readAt) {
     recordingSince: recording ? recordingStartMs - clockOffsetMs : null,
     temperatureC: state._boardTemp,
     reportedAt: new Date(readAt).toISOString(),
-    card: cardCondition(state),
+    cardState: cardStateOf(state),
     storageId: state._storageID,
     fileCount: state._fileCount,
     newestFileId: state._newestFileId,

@@ -1,7 +1,9 @@
 import { failure } from "../failures.js";
 import { controlOver } from "../osc/control.js";
+import { tryFor } from "../promises.js";
 
 const STEP_LIMIT_MS = 10_000;
+const UNCLAIM_LIMIT_MS = 3000;
 
 /**
  * Timed steps with a camera that is being paired. If the link drops while the
@@ -31,10 +33,16 @@ export function createConversation({ radio, timeStep, signal }, sighting) {
     );
   }
 
+  /** Works after the attempt has ended, but only over a link that is still open. */
+  const tryToUnclaim = (pass) =>
+    tryFor(UNCLAIM_LIMIT_MS, (deadline) =>
+      controlOver(channel, pass).unclaim({ signal: deadline.signal }),
+    );
+
   function close() {
     if (channel?.isOpen()) radio.remember(sighting);
     channel?.close();
   }
 
-  return { open, step, close };
+  return { open, step, tryToUnclaim, close };
 }

@@ -10,6 +10,7 @@ export function createEnrolment(parts, sighting) {
   const conversation = createConversation(parts, sighting);
   const newId = platform.crypto.randomUUID();
   const learned = {};
+  let hasBegunSaving = false;
 
   /** One of the camera's controls, as a timed step. */
   const ask = (name, ...parameters) =>
@@ -79,6 +80,7 @@ export function createEnrolment(parts, sighting) {
 
   /** Resolves with the camera's id once it is stored on the phone. */
   async function save({ name, siteId }) {
+    hasBegunSaving = true;
     const id = cameraId();
     const { info, status } = learned;
     const fields = { name, siteId, ...toRecordWifi(status.wifi) };
@@ -100,11 +102,20 @@ export function createEnrolment(parts, sighting) {
     return id;
   }
 
+  /** A claim that no account will ever hear of would shut out every other phone. */
+  async function abandon() {
+    if (learned.claim && !hasBegunSaving) {
+      await conversation.tryToUnclaim(learned.pass);
+    }
+    conversation.close();
+  }
+
   return {
     connect,
     authenticate,
     provision,
     save,
+    abandon,
     blockedUntil: () => lockouts.until(serial),
     close: conversation.close,
   };

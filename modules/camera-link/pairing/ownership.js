@@ -1,11 +1,26 @@
-import { withDeadline } from "../../transport/index.js";
 import { failure } from "../failures.js";
+import { tryFor } from "../promises.js";
 
 const SERVER_LIMIT_MS = 6000;
 
 export function findBySerial(cloud, serial) {
   const cameras = [...cloud.store.getState().rows.camera.values()];
   return cameras.find((camera) => camera.serial === serial) ?? null;
+}
+
+/** The server's word on whose camera this is, or nothing while it is out of reach. */
+async function askServer({ cloud, signal }, { serial, claimNumber }) {
+  const unlessOffline = (call) => tryFor(SERVER_LIMIT_MS, call, { signal });
+  const lookUp = () =>
+    unlessOffline(() => cloud.lookUpSerial(serial, claimNumber));
+
+  const verdict = await lookUp();
+  const wasNeverPaired = claimNumber === 0;
+  if (!verdict || wasNeverPaired) return verdict;
+
+  // Either side may not have heard yet of the camera's last pairing or removal.
+  await unlessOffline(() => cloud.syncNow());
+  return (await lookUp()) ?? verdict;
 }
 
 /**
@@ -15,43 +30,17 @@ export function findBySerial(cloud, serial) {
  */
 export async function planClaim({ cloud, signal }, camera) {
   const { serial, claim, claimNumber } = camera;
-
-  async function unlessOffline(call) {
-    try {
-      return await withDeadline(SERVER_LIMIT_MS, call, { signal });
-    } catch (error) {
-      if (signal.aborted) throw error;
-      return null;
-    }
-  }
-
-  async function findOwnPass() {
-    const record = findBySerial(cloud, serial);
-    const isThisClaim = claim !== "none" && record?.claimNumber === claimNumber;
-    return isThisClaim ? cloud.passFor(record.id) : null;
-  }
-
-  const askServer = () =>
-    unlessOffline(() => cloud.lookUpSerial(serial, claimNumber));
-
-  let verdict = await askServer();
-  const mayBeBehind = verdict?.state === "yours" || findBySerial(cloud, serial);
-  if (verdict && mayBeBehind) {
-    await unlessOffline(() => cloud.syncNow());
-    verdict = (await askServer()) ?? verdict;
-  }
+  const verdict = await askServer({ cloud, signal }, camera);
 
   const record = findBySerial(cloud, serial);
-  if (
-    verdict?.state === "taken" ||
-    (record && record.ownerId !== cloud.userId)
-  ) {
+  const isSharedWithUs = record && record.ownerId !== cloud.userId;
+  if (verdict?.state === "taken" || isSharedWithUs)
     throw failure("serialTaken");
-  }
   if (claim === "none") return { action: "begin" };
   if (verdict?.release) return { action: "begin", release: verdict.release };
 
-  const pass = await findOwnPass();
+  const isOurClaim = record?.claimNumber === claimNumber;
+  const pass = isOurClaim && (await cloud.passFor(record.id));
   if (pass) return { action: "keep", pass };
   if (claim === "yours") return { action: "resume" };
   throw failure(verdict ? "alreadyClaimed" : "ownerUnknown");

@@ -4,8 +4,8 @@ import { failure } from "../failures.js";
 const POLL_MS = 500;
 const START_LIMIT_MS = 90_000;
 
-/** Follows a camera's WiFi from its first `report` until it is ready, or throws why not. */
-export async function awaitWifi(control, firstReport, signal) {
+/** Follows a camera's WiFi from its first report until it has stopped starting. */
+async function followWifi(control, firstReport, signal) {
   const giveUpAt = Date.now() + START_LIMIT_MS;
   let report = firstReport;
 
@@ -13,16 +13,22 @@ export async function awaitWifi(control, firstReport, signal) {
     await sleep(POLL_MS, signal);
     report = await control.readWifi({ signal });
   }
-
-  if (report.phase !== "ready") {
-    throw failure(report.error ?? "wifiDidNotStart");
-  }
   return report;
+}
+
+/** The report of a woken camera's WiFi, once it is ready. */
+export async function awaitWifi(control, firstReport, signal) {
+  const report = await followWifi(control, firstReport, signal);
+  if (report.phase === "ready") return report;
+  throw failure(report.error ? "offItsNetwork" : "wifiDidNotStart");
 }
 
 /** Gives a camera the WiFi form's values, and hears whether a network let it in. */
 export async function applyWifi(control, details, signal) {
   const { wifiMode: mode, wifiSsid: ssid, wifiPassword: password } = details;
   const report = await control.setWifi({ mode, ssid, password }, { signal });
-  if (mode === "network") await awaitWifi(control, report, signal);
+  if (mode === "hotspot") return;
+
+  const { phase, error } = await followWifi(control, report, signal);
+  if (phase !== "ready") throw failure(error ?? "wifiDidNotStart");
 }

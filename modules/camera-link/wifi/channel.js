@@ -1,7 +1,7 @@
 import { request, requestJson } from "../../transport/index.js";
-import { deferred } from "../promises.js";
 import { failure, isLinkFault } from "../failures.js";
-import { createScheduler } from "../scheduler.js";
+import { deferred } from "../promises.js";
+import { createScheduler } from "./scheduler.js";
 
 // Every hotspot has the same address, so a cached answer could be another camera's.
 export const UNCACHED = {
@@ -27,7 +27,7 @@ export function createWifiChannel({ fetch, origin, maxConnections, onFault }) {
   });
 
   /** Runs `work(signal)` in its turn, and ends it at once if the channel closes. */
-  async function schedule(priority, work, signal) {
+  async function schedule(priority, work, signal, patienceMs) {
     const controller = new AbortController();
     const abort = () => controller.abort();
     if (signal?.aborted || !isOpen) abort();
@@ -36,7 +36,12 @@ export function createWifiChannel({ fetch, origin, maxConnections, onFault }) {
 
     try {
       const start = () => work(controller.signal);
-      return await scheduler.schedule(priority, start, controller.signal);
+      return await scheduler.schedule(
+        priority,
+        start,
+        controller.signal,
+        patienceMs,
+      );
     } catch (error) {
       if (!isOpen && !signal?.aborted) throw failure("linkLost");
       if (isLinkFault(error)) onFault();
@@ -48,7 +53,7 @@ export function createWifiChannel({ fetch, origin, maxConnections, onFault }) {
   }
 
   function send({ path, body, pass }, options) {
-    const { priority = "command", timeoutMs } = options;
+    const { priority = "command", timeoutMs, patienceMs } = options;
     const exchange = (signal) =>
       requestJson(fetch, origin + path, {
         method: path === "/osc/info" ? "GET" : "POST",
@@ -57,7 +62,7 @@ export function createWifiChannel({ fetch, origin, maxConnections, onFault }) {
         timeoutMs,
         signal,
       });
-    return schedule(priority, exchange, options.signal);
+    return schedule(priority, exchange, options.signal, patienceMs);
   }
 
   function get(url, options, consume) {

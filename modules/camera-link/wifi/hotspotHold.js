@@ -1,5 +1,5 @@
-import { withDeadline } from "../../transport/index.js";
 import { ignore } from "../failures.js";
+import { tryFor } from "../promises.js";
 
 const KEEP_ALIVES_PER_LIMIT = 3;
 const SLEEP_LIMIT_MS = 2000;
@@ -15,8 +15,8 @@ export function holdHotspot(control, { keepAliveSeconds }) {
   return async function release(lastControl) {
     clearInterval(timer);
     released.abort();
-    await withDeadline(SLEEP_LIMIT_MS, ({ signal }) =>
+    await tryFor(SLEEP_LIMIT_MS, ({ signal }) =>
       lastControl?.sleepWifi({ signal }),
-    ).catch(ignore);
+    );
   };
 }

@@ -1,5 +1,6 @@
 import { untilAborted, withDeadline } from "../../transport/index.js";
 import { ignore } from "../failures.js";
+import { tryFor } from "../promises.js";
 
 const JOIN_LIMIT_SECONDS = 60;
 const CALL_LIMIT_MS = 3000;
@@ -10,7 +11,7 @@ const INCONCLUSIVE = new Set([
   "unableToConnect",
 ]);
 
-const guarded = (call) => withDeadline(CALL_LIMIT_MS, call).catch(ignore);
+const guarded = (call) => tryFor(CALL_LIMIT_MS, call);
 
 /** Takes the phone onto a camera's hotspot, and gives it its internet back after. */
 export function createPhoneWifi({ wifi, device }, cloud) {

@@ -1,5 +1,6 @@
-import { untilAborted } from "../transport/index.js";
-import { deferred } from "./promises.js";
+import { untilAborted } from "../../transport/index.js";
+import { failure } from "../failures.js";
+import { deferred } from "../promises.js";
 
 const PRIORITIES = ["command", "screen", "bulk"];
 
@@ -30,8 +31,11 @@ export function createScheduler(slots) {
     }
   }
 
-  async function schedule(priority, work, signal) {
-    const { promise: turn, resolve: start } = deferred();
+  /** Rejects with "wifiBusy" if its turn has not come within `patienceMs`. */
+  async function schedule(priority, work, signal, patienceMs) {
+    const { promise: turn, resolve: start, reject } = deferred();
+    const giveUp = () => reject(failure("wifiBusy"));
+    const timer = patienceMs && setTimeout(giveUp, patienceMs);
     waiting[priority].add(start);
     startWaiting();
 
@@ -39,6 +43,7 @@ export function createScheduler(slots) {
       await untilAborted(turn, signal);
       return await work();
     } finally {
+      clearTimeout(timer);
       const neverStarted = waiting[priority].delete(start);
       if (!neverStarted) running[priority] -= 1;
       startWaiting();

@@ -1,22 +1,14 @@
 import assert from "node:assert/strict";
+import { randomUUID } from "node:crypto";
 import { test } from "node:test";
 import { createCameraLink } from "@gloaming/modules/camera-link";
-import { createCamera, LOCAL_NETWORK } from "../../dev/camera/index.js";
-import { connectedScene, HOTSPOT, networkDetails } from "./scenes.js";
+import { createCamera } from "../../dev/camera/index.js";
+import { connectedScene, downloadEndlessly } from "./scenes.js";
 
 async function onHotspot(t, cameraOptions) {
   const scene = await connectedScene(t, cameraOptions);
   await scene.time.settle(scene.link.needWifi());
   return scene;
-}
-
-async function onLocalNetwork(t) {
-  const scene = await connectedScene(t);
-  const { link, time, cloud, cameraId } = scene;
-  await time.settle(link.changeWifi(networkDetails(LOCAL_NETWORK)));
-  await time.settle(link.disconnect());
-  const record = () => cloud.store.getState().rows.camera.get(cameraId);
-  return { ...scene, record };
 }
 
 test("a slow hotspot comes up in visible steps while Bluetooth stays usable", async (t) => {
@@ -120,46 +112,70 @@ test("where the phone refuses to join, the user can take their time by hand", as
   assert.deepEqual([state().wifi, state().hotspot], ["connected", null]);
 });
 
-test("a camera on the local network is reached with Bluetooth off", async (t) => {
-  const { link, time, phone, camera, cameraId, state } =
-    await onLocalNetwork(t);
+test("waiting for a join by hand ends when the camera is switched off", async (t) => {
+  const { link, time, camera, phone, state } = await connectedScene(t);
+  phone.set({ wifiJoin: "declined" });
+  const joining = Promise.allSettled([link.needWifi()]);
+  await time.until(() => state().wifi === "manual");
+
+  camera.setPower(false);
+  await time.pass(30_000);
+
+  assert.deepEqual([state().wifi, state().error.code], ["off", "linkLost"]);
+  assert.equal(phone.store.getState().boundToWifi, false);
+  await joining;
+});
+
+test("a hotspot password that another phone's news changes is read again", async (t) => {
+  const { link, time, camera, platform, state } = await connectedScene(t);
+  const list = camera.signRevocations([{ device: randomUUID() }]);
+  const { manager } = platform.wifi;
+  const join = manager.connectToProtectedWifiSSID;
+  const joins = t.mock.method(manager, "connectToProtectedWifiSSID").mock;
+  joins.mockImplementationOnce(async (hotspot) => {
+    await join(hotspot);
+    await camera.fetch(`${camera.origin}/osc/commands/execute`, {
+      method: "POST",
+      headers: {
+        Authorization: `Bearer ${camera.passFor({ role: "viewer" })}`,
+      },
+      body: JSON.stringify({
+        name: "camera._applyRevocations",
+        parameters: { list },
+      }),
+    });
+    return join(hotspot);
+  });
+
+  await time.settle(link.needWifi());
+
+  assert.deepEqual([state().wifi, joins.callCount()], ["connected", 2]);
+});
+
+test("on the way to WiFi, the link never looks as if it had given up", async (t) => {
+  const { link, time, camera, cameraId, state } = await connectedScene(t, {
+    profile: "field",
+  });
+  await time.settle(link.disconnect());
+  camera.changeSettings({ videoSeconds: 45 });
+
+  const connecting = link.connect(cameraId).then(link.needWifi);
+  await time.until(() => state().bluetooth === "connected");
+  const phase = state().wifi;
+  await time.settle(connecting);
+
+  assert.equal(phase, "waking");
+});
+
+test("keep-alives that a download holds up bring Bluetooth back", async (t) => {
+  const scene = await onHotspot(t, { tuning: { maxConnections: 1 } });
+  const { time, camera, phone, state } = scene;
   phone.set({ bluetoothOn: false });
+  await time.until(() => state().bluetooth === "off");
+  phone.set({ bluetoothOn: true });
 
-  await time.settle(link.connect(cameraId));
-  await time.settle(link.takePhoto());
+  downloadEndlessly(scene);
+  await time.pass(3 * 60_000);
 
-  assert.deepEqual([state().bluetooth, state().wifi], ["off", "connected"]);
-  assert.equal(camera.card.files.length, 1);
-});
-
-test("losing the local network falls back to Bluetooth", async (t) => {
-  const { link, time, camera, cameraId, state } = await onLocalNetwork(t);
-  await time.settle(link.connect(cameraId));
-
-  camera.addFault({
-    on: "request",
-    kind: "silence",
-    link: "wifi",
-    times: Infinity,
-  });
-  await time.pass(60_000);
-
-  assert.deepEqual([state().bluetooth, state().wifi], ["connected", "off"]);
-});
-
-test("changing WiFi reports a wrong password and keeps the record true", async (t) => {
-  const { link, time, cameraId, record } = await onLocalNetwork(t);
-  await time.settle(link.connect(cameraId));
-
-  const mistyped = networkDetails({
-    ...LOCAL_NETWORK,
-    password: "not-this-one",
-  });
-  await assert.rejects(time.settle(link.changeWifi(mistyped)), {
-    code: "wrongPassword",
-  });
-  assert.equal(record().address, null);
-
-  await time.settle(link.changeWifi(HOTSPOT));
-  assert.equal(record().wifiMode, "hotspot");
+  assert.equal(camera.describe().wifi.phase, "ready");
 });

@@ -1,0 +1,58 @@
+import { ignore } from "../failures.js";
+
+// The user can put these right on the spot, so they go back to the form that sent them.
+const MISTAKES = new Set([
+  "wrongCode",
+  "lockedOut",
+  "wrongPassword",
+  "networkNotFound",
+  "wifiDidNotStart",
+]);
+
+/** Runs an attempt's steps in turn. Once it has ended, they change nothing. */
+export function createSteps({ store, previousEnded, onFailed }) {
+  const lifetime = new AbortController();
+  const { signal } = lifetime;
+  let working = Promise.resolve(previousEnded);
+
+  function publish(changes) {
+    if (!signal.aborted) store.setState(changes);
+  }
+
+  function inTurn(work) {
+    const outcome = working.then(work);
+    working = outcome.catch(ignore);
+    return outcome;
+  }
+
+  async function take(step) {
+    if (signal.aborted) return;
+    try {
+      publish({ busy: false, ...(await step()) });
+    } catch (error) {
+      if (signal.aborted) return;
+      if (!MISTAKES.has(error.code)) return onFailed(error);
+      publish({ busy: false });
+      throw error;
+    }
+  }
+
+  /** A step resolves with its changes to the session. */
+  function run(step) {
+    publish({ busy: true });
+    return inTurn(() => take(step));
+  }
+
+  /** Runs a step only while the session is waiting for it, so a double tap is harmless. */
+  function answer(expectedState, step) {
+    const { state, busy } = store.getState();
+    return state === expectedState && !busy ? run(step) : working;
+  }
+
+  function end(cleanUp) {
+    lifetime.abort();
+    return inTurn(cleanUp);
+  }
+
+  return { signal, publish, run, answer, end };
+}

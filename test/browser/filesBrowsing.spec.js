@@ -163,6 +163,33 @@ test("a long card is selected by drag, day or all, and scrubbed without fetching
   expect(camera.count("thumb")).toBeLessThan(80);
 });
 
+test("a drag to the edge scrolls on, and stops selecting when it is let go", async ({
+  stack,
+  openPhone,
+}) => {
+  const { page, camera } = await browseCard(
+    { stack, openPhone },
+    { card: { files: 3000, drawn: false } },
+  );
+  await expect(page.getByText(/^3,000 files · /)).toBeVisible();
+  const [x, y] = await centreOf(tiles(page).first());
+  const summary = page.getByText(/\d selected/);
+
+  await page.mouse.move(x, y);
+  await page.mouse.down();
+  await expect(summary).toBeVisible();
+  await page.mouse.move(x, page.viewportSize().height - 1, { steps: 4 });
+  await expect(page.getByTestId("pinned-day")).toBeVisible();
+  await page.mouse.up();
+
+  async function capture(total) {
+    camera.card.add({ drawn: false });
+    await expect(page.getByText(`${total} files · `)).toBeVisible();
+    return summary.textContent();
+  }
+  expect(await capture("3,001")).toBe(await capture("3,002"));
+});
+
 test("the detail zooms a photo, swipes on, and plays and seeks a video", async ({
   stack,
   openPhone,

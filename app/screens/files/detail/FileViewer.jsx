@@ -57,7 +57,11 @@ export default function FileViewer({
           onPress={toggleEnlarged}
         />
       }
-      footer={<Actions key={file.key} cameraId={cameraId} files={[file]} />}
+      footer={
+        !isEnlarged && (
+          <Actions key={file.key} cameraId={cameraId} files={[file]} />
+        )
+      }
       scroll={false}
     >
       <Pager

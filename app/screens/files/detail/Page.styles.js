@@ -16,7 +16,7 @@ export default StyleSheet.create({
   },
   note: {
     position: "absolute",
-    bottom: spacing.small,
+    top: spacing.small,
     maxWidth: "90%",
     alignSelf: "center",
     paddingHorizontal: spacing.small,

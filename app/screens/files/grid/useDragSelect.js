@@ -30,7 +30,9 @@ function useTouchScrollLock(isLocked) {
 
 /** Hold a tile, then drag over others to select them. Near an edge the grid scrolls on. */
 export default function useDragSelect({ layout, metrics, scroll, selection }) {
-  const [drag, setDrag] = useState(null);
+  const [begun, setDrag] = useState(null);
+  // Tile numbers mean other files once the layout has changed, so that ends the drag.
+  const drag = begun?.layout === layout ? begun : null;
   useTouchScrollLock(drag !== null);
 
   function tileUnder({ x, y }) {
@@ -46,12 +48,16 @@ export default function useDragSelect({ layout, metrics, scroll, selection }) {
       selection.replace(select(from.keysBefore, files));
       tick();
     }
-    setDrag({ ...from, tile, finger });
+    // A last tick can come after the finger has lifted, and must not revive the drag.
+    setDrag((current) => current && { ...current, tile, finger });
   }
 
   function start(finger) {
     const anchor = tileUnder(finger);
-    if (anchor !== null) reach(finger, { anchor, keysBefore: selection.keys });
+    if (anchor === null) return;
+    const from = { layout, anchor, finger, keysBefore: selection.keys };
+    setDrag(from);
+    reach(finger, from);
   }
 
   const hasLeftAnchor = drag !== null && drag.tile !== drag.anchor;

@@ -1,3 +1,4 @@
+import { groupBy } from "es-toolkit/array";
 import { deburr } from "es-toolkit/string";
 
 // The order in which stored rows hold them. Add to the end only.
@@ -21,6 +22,10 @@ export function toFile(storageId, entry) {
   const key = `${storageId}-${entry.id}-${entry.sizeBytes}-${takenMs}`;
   return { key, storageId, takenMs, ...entry };
 }
+
+/** Splits files into one list for each card. */
+export const byCard = (files) =>
+  Object.values(groupBy(files, ({ storageId }) => storageId));
 
 export const packFile = (file) => STORED_FIELDS.map((field) => file[field]);
 

@@ -1,6 +1,7 @@
 import { memoize } from "es-toolkit/function";
 import { mapValues, pick } from "es-toolkit/object";
-import { ignore } from "../camera-link/index.js";
+import { ignore, linkFailure } from "../camera-link/index.js";
+import { can } from "../rules/index.js";
 import { createDownloads } from "./downloads/downloads.js";
 import { plainly } from "./failures.js";
 import { createBrowser } from "./listing/browser.js";
@@ -27,7 +28,9 @@ function assemble({ platform, link, cloud }) {
     },
     link,
     slot: createSlot(link),
-    cameraOf,
+    requireRight(id, action) {
+      if (!can(cameraOf(id)?.role, action)) throw linkFailure("roleTooLow");
+    },
     cameraNameOf: (id) => cameraOf(id)?.name ?? "Camera",
   };
   parts.indexes = createIndexes(parts);
@@ -55,8 +58,8 @@ export function createSdCard(services) {
     parts;
   let subscriptions = [];
 
-  function onSlotChange() {
-    if (!slot.current()) saved.endConnection();
+  function onSlotChange(card, cardBefore) {
+    if (card?.cameraId !== cardBefore?.cameraId) saved.forgetConnection();
     summaries.update().catch(ignore);
     downloads.update();
   }

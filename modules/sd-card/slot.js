@@ -33,7 +33,8 @@ export function createSlot(link) {
 
   const watch = (listener) =>
     link.store.subscribe((state, previous) => {
-      if (!shallow(describe(state), describe(previous))) listener();
+      const [card, cardBefore] = [state, previous].map(describe);
+      if (!shallow(card, cardBefore)) listener(card, cardBefore);
     });
 
   return { current, of, requireCard, overWifi, watch };

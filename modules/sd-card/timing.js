@@ -1,32 +1,18 @@
 import { throttle } from "es-toolkit/function";
-import { ignore, isLinkFault } from "../camera-link/index.js";
-import { backoffDelay, sleep, untilAborted } from "../transport/index.js";
+import { ignore } from "../camera-link/index.js";
+import { sleep, untilAborted } from "../transport/index.js";
 
 const REDRAW_MS = 250;
-const MAX_TRIES = 4;
-const RETRY_BACKOFF = { baseMs: 400 };
-const PASSING_FAULTS = new Set(["damaged", "unreadable", "serviceUnavailable"]);
+const ITEMS_PER_SLICE = 1000;
 
 /** Keeps a store that changes with every block or file from redrawing as often. */
 export const paced = (publish) => throttle(publish, REDRAW_MS);
 
-const mayPass = (error) => isLinkFault(error) || PASSING_FAULTS.has(error.code);
-
-/** Repeats `work` after a passing fault. Calling `advanced` gives it all its tries back. */
-export async function persevere(work, signal) {
-  let failures = 0;
-  const advanced = () => {
-    failures = 0;
-  };
-
-  for (;;) {
-    try {
-      return await work(advanced);
-    } catch (error) {
-      failures += 1;
-      if (failures === MAX_TRIES || !mayPass(error)) throw error;
-    }
-    await sleep(backoffDelay(failures - 1, RETRY_BACKOFF), signal);
+/** Hands `work` a long list a slice at a time, and lets the screen draw in between. */
+export async function inSlices(items, work, size = ITEMS_PER_SLICE) {
+  for (let start = 0; start < items.length; start += size) {
+    if (start > 0) await sleep(0);
+    await work(items.slice(start, start + size));
   }
 }
 

@@ -1,19 +1,11 @@
 import assert from "node:assert/strict";
+import { sleep } from "@gloaming/modules/transport";
 import { until } from "../support/phones.js";
 import { assertSavedOnce, pathsWith } from "./checks.js";
 import { fieldTest, plain } from "./field.js";
 
 const THREE = { card: plain({ files: 3 }) };
-const allowPhotos = ({ phone }, photos) =>
-  phone.set({ permissions: { photos } });
 const bytesAt = (field, uri) => field.disk.get(uri.replace("memory:", ""));
-
-async function keepAllInApp(field) {
-  allowPhotos(field, "denied");
-  const { files } = await field.saveAll();
-  const { store } = field.sdCard.saved;
-  return (await until(store, ({ kept }) => kept.length === files.length)).kept;
-}
 
 fieldTest(
   "a picture is fetched once, and shows after a restart with no link",
@@ -114,7 +106,7 @@ fieldTest(
   "files kept in the app move to the gallery once it is allowed",
   THREE,
   async (field) => {
-    const kept = await keepAllInApp(field);
+    const kept = await field.keepAllInApp();
     const { saved } = field.sdCard;
     assert.equal(
       (await saved.moveToGallery(kept)).failed[0].code,
@@ -122,7 +114,7 @@ fieldTest(
     );
     assert.equal(saved.placeOf(kept[0]), "app");
 
-    allowPhotos(field, "granted");
+    field.allowPhotos("granted");
     await Promise.all([saved.moveToGallery(kept), saved.moveToGallery(kept)]);
 
     assert.deepEqual(saved.store.getState().kept, []);
@@ -135,7 +127,7 @@ fieldTest(
   "a kept file that is deleted is no longer saved",
   THREE,
   async (field) => {
-    const [copy] = await keepAllInApp(field);
+    const [copy] = await field.keepAllInApp();
 
     await field.sdCard.saved.remove([copy]);
     await field.killAndLaunch();
@@ -150,7 +142,7 @@ fieldTest(
   THREE,
   async (field) => {
     const { cameraId } = field;
-    const [copy] = await keepAllInApp(field);
+    const [copy] = await field.keepAllInApp();
     await field.sdCard.pictures.load(cameraId, copy, "thumb");
     await field.sdCard.share(cameraId, [copy]);
     await until(
@@ -209,5 +201,79 @@ fieldTest(
     await field.link.takePhoto();
 
     assert.deepEqual([...field.disk.keys()], []);
+  },
+);
+
+fieldTest(
+  "a picture that the phone purged is not offered at the next look",
+  THREE,
+  async (field) => {
+    const { pictures } = field.sdCard;
+    const [file] = (await field.look()).files;
+    await pictures.load(field.cameraId, file, "thumb");
+
+    await field.files.removeFolder("cache");
+    await field.openFiles();
+
+    assert.equal(pictures.peek(file, "thumb"), null);
+  },
+);
+
+for (const [title, handOver] of Object.entries({
+  saved: (field) => field.queueAll(),
+  async moved(field) {
+    const kept = await field.keepAllInApp();
+    field.allowPhotos("granted");
+    await field.sdCard.saved.moveToGallery(kept);
+  },
+})) {
+  fieldTest(
+    `a file ${title} just before a kill goes to the gallery again only after a warning`,
+    { card: plain({ files: 1 }) },
+    async (field) => {
+      field.onGallerySave = () => field.dieAfter(0);
+      await handOver(field);
+      await sleep(1000);
+      field.onGallerySave = null;
+      await field.killAndLaunch();
+      const { saved } = field.sdCard;
+      const { kept } = saved.store.getState();
+
+      const { failed } = await saved.moveToGallery(kept);
+
+      assert.equal(field.album.length, 1);
+      assert.equal(failed[0].code, "mayBeInGallery");
+      assert.deepEqual((await saved.moveToGallery(kept)).moved, kept);
+    },
+  );
+}
+
+fieldTest(
+  "a hand-over that was recorded before a kill is finished at the next launch",
+  { card: plain({ files: 1 }) },
+  async (field) => {
+    field.onGallerySave = () => field.dieAfter(1);
+    await field.saveAll();
+
+    await field.killAndLaunch();
+
+    await assertSavedOnce(field);
+  },
+);
+
+fieldTest(
+  "saved marks leave with their files, so years of saves do not pile up",
+  THREE,
+  async (field) => {
+    const { files } = await field.saveAll();
+    const places = () => files.map(field.sdCard.saved.placeOf);
+
+    await field.card.freeUp([files[0]]);
+    field.camera.card.remove([files[1].id]);
+    await field.look();
+    assert.deepEqual(places(), [null, null, "gallery"]);
+
+    await field.card.format(await field.card.describeLoss());
+    assert.deepEqual(pathsWith(field, "/marks/"), []);
   },
 );

@@ -36,6 +36,7 @@ async function openField(options) {
   const album = [];
   const gallery = createGallery(phone, files, async (name, path) => {
     album.push({ name, bytes: await files.readBytes(path) });
+    await field.onGallerySave?.();
   });
   let life;
 
@@ -107,6 +108,15 @@ async function openField(options) {
       return state;
     },
 
+    /** Opens the first camera's files, and leaves them open. */
+    async openFiles() {
+      field.card.open();
+      await field.card.refresh();
+      return field.card.store.getState().files;
+    },
+
+    allowPhotos: (photos) => phone.set({ permissions: { photos } }),
+
     async untilBatch(predicate, cameraId = field.cameraId) {
       const find = ({ batches }) =>
         batches.find(
@@ -124,12 +134,24 @@ async function openField(options) {
       return listed;
     },
 
+    async save(chosen, how) {
+      await field.downloads.add(field.cameraId, chosen, how);
+      return field.untilPhase("finished");
+    },
+
     async saveAll(cameraId) {
       const listed = await field.queueAll(cameraId);
       return {
         files: listed,
         batch: await field.untilPhase("finished", cameraId),
       };
+    },
+
+    async keepAllInApp() {
+      field.allowPhotos("denied");
+      const { batch } = await field.saveAll();
+      const holdsAll = ({ kept }) => kept.length === batch.total;
+      return (await until(field.sdCard.saved.store, holdsAll)).kept;
     },
 
     /** Every copy that the gallery and app storage hold, as `{name, bytes}`. */

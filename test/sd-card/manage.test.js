@@ -8,22 +8,11 @@ const cardOf = (files, fileBytes = 1e6) => ({
   card: plain({ files, fileBytes }),
 });
 
-async function openFiles({ card }) {
-  card.open();
-  await card.refresh();
-  return card.store.getState().files;
-}
-
-async function save(field, files) {
-  await field.downloads.add(field.cameraId, files);
-  await field.untilPhase("finished");
-}
-
 fieldTest(
   "deleting 300 files updates the list and the storage figures",
   cardOf(302),
   async (field) => {
-    const files = await openFiles(field);
+    const files = await field.openFiles();
     const progress = [];
 
     const { deleted, failed } = await field.card.deleteFiles(
@@ -47,7 +36,7 @@ fieldTest(
   { card: plain(CARD_CASES.lockedFile) },
   async (field) => {
     const { deleted, failed } = await field.card.deleteFiles(
-      await openFiles(field),
+      await field.openFiles(),
     );
 
     assert.deepEqual(idsOf(deleted), [3, 1]);
@@ -63,7 +52,7 @@ fieldTest(
   "a delete survives a lost reply and a file that has already gone",
   cardOf(4),
   async (field) => {
-    const files = await openFiles(field);
+    const files = await field.openFiles();
     field.camera.card.remove([3]);
     field.camera.addFault({ on: DELETE, kind: "loseReply", skip: 1 });
 
@@ -78,7 +67,7 @@ fieldTest(
   "when the link fails part way, each file left is reported",
   cardOf(400),
   async (field) => {
-    const files = await openFiles(field);
+    const files = await field.openFiles();
     field.camera.addFault({
       on: DELETE,
       kind: "silence",
@@ -97,7 +86,7 @@ fieldTest(
   "a stale list deletes nothing from another card",
   cardOf(3),
   async (field) => {
-    const files = await openFiles(field);
+    const files = await field.openFiles();
     field.camera.insertCard(plain({ files: 3 }));
 
     const { failed } = await field.card.deleteFiles(files);
@@ -111,7 +100,7 @@ fieldTest(
   "a viewer's pass deletes and formats nothing",
   { ...cardOf(2), role: "viewer" },
   async (field) => {
-    const { failed } = await field.card.deleteFiles(await openFiles(field));
+    const { failed } = await field.card.deleteFiles(await field.openFiles());
 
     assert.match(failed[0].message, /role/);
     await assert.rejects(field.card.format(await field.card.describeLoss()), {
@@ -125,7 +114,7 @@ fieldTest(
   "someone made a viewer cannot delete, even before the camera has heard",
   cardOf(2),
   async (field) => {
-    const files = await openFiles(field);
+    const files = await field.openFiles();
     const loss = await field.card.describeLoss();
 
     field.cloud.select.camera = () => ({ role: "viewer" });
@@ -155,14 +144,14 @@ fieldTest(
   "Free up space is sure only of fresh saves and copies in the app",
   cardOf(5),
   async (field) => {
-    const [unsaved, fresh, older, kept, lost] = await openFiles(field);
-    await save(field, [older]);
-    field.phone.set({ permissions: { photos: "denied" } });
-    await save(field, [kept, lost]);
-    field.phone.set({ permissions: { photos: "granted" } });
+    const [unsaved, fresh, older, kept, lost] = await field.openFiles();
+    await field.save([older]);
+    field.allowPhotos("denied");
+    await field.save([kept, lost]);
+    field.allowPhotos("granted");
     await field.link.disconnect();
     await field.connect();
-    await save(field, [fresh]);
+    await field.save([fresh]);
     await field.files.write(
       pathsWith(field, `-${lost.id}.jpg`)[0],
       "cut short",
@@ -191,7 +180,7 @@ fieldTest(
   cardOf(5),
   async (field) => {
     const { files } = await field.look();
-    await save(field, files.slice(0, 2));
+    await field.save(files.slice(0, 2));
     assert.deepEqual(await field.card.describeLoss(files.slice(1)), {
       count: 4,
       unsavedCount: 3,

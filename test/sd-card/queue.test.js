@@ -4,6 +4,7 @@ import { until } from "../support/phones.js";
 import { assertAddsUp, assertSavedOnce, pathsWith } from "./checks.js";
 import { fieldTest, plain } from "./field.js";
 
+const NEVER = new Promise(() => {});
 const SLOW = {
   card: plain({ files: 12, fileBytes: 500_000 }),
   tuning: { bytesPerSecond: 1e6, firstByteMs: 60 },
@@ -251,5 +252,90 @@ fieldTest(
     field.phone.set({ freeBytes: 1e9 });
     field.downloads.resume(field.cameraId);
     await assertFinishes(field);
+  },
+);
+
+fieldTest(
+  "a batch whose card has gone says so without WiFi, and after a restart",
+  SLOW,
+  async (field) => {
+    const problem = async () => (await field.untilPhase("waiting")).problem;
+    await startSaving(field);
+    await field.link.dropWifi();
+    assert.equal(await problem(), null);
+
+    field.camera.card.wipe();
+    await field.link.refreshStatus();
+    assert.match((await problem()).message, /emptied.*cancel/);
+
+    await field.link.disconnect();
+    await field.killAndLaunch();
+    assert.equal((await problem()).code, "otherCard");
+  },
+);
+
+fieldTest(
+  "a gallery that never answers leaves the file in the app",
+  { card: plain({ files: 1 }) },
+  async (field) => {
+    field.onGallerySave = () => field.link.disconnect().then(() => NEVER);
+
+    assert.equal((await field.saveAll()).batch.keptInApp, 1);
+  },
+);
+
+fieldTest(
+  "a queue that could not be read at launch goes on at the next connection",
+  SLOW,
+  async (field) => {
+    await startSaving(field);
+    await field.link.disconnect();
+    const { readText } = field.files;
+    let isReadable = false;
+    field.files.readText = async (path) => {
+      assert.ok(isReadable);
+      return readText(path);
+    };
+    await field.killAndLaunch();
+
+    isReadable = true;
+    await field.connect();
+
+    await assertFinishes(field);
+  },
+);
+
+fieldTest(
+  "a bad file on a nearly full phone fails alone, and pauses nothing",
+  { ...SLOW, card: plain({ files: [{ size: 4e6 }] }) },
+  async (field) => {
+    await field.queueAll();
+    await field.untilBatch(({ doneBytes }) => doneBytes > 2e6);
+
+    field.phone.set({ freeBytes: 203e6 });
+    field.camera.addFault({ on: "file", kind: "error", times: Infinity });
+
+    const batch = await field.untilBatch(({ phase }) => phase !== "saving");
+    assert.deepEqual([batch.phase, batch.failed.length], ["finished", 1]);
+  },
+);
+
+fieldTest(
+  "a long batch is queued and cancelled a slice at a time, and adds up",
+  { card: plain({ files: 2500 }), tuning: { firstByteMs: 1 } },
+  async (field) => {
+    const { cameraId, downloads } = field;
+    const { files } = await field.look();
+    const letsScreenDraw = (action) =>
+      Promise.race([sleep(0).then(() => true), action().then(() => false)]);
+
+    assert.ok(await letsScreenDraw(() => downloads.add(cameraId, files)));
+    await field.untilBatch(({ total }) => total === files.length);
+    await sleep(5);
+    assert.ok(await letsScreenDraw(() => downloads.cancel(cameraId)));
+
+    const batch = await field.untilPhase("finished");
+    assertAddsUp(batch);
+    assert.equal(batch.saved, field.album.length);
   },
 );

@@ -2,6 +2,14 @@ import { Refusal } from "./refusal.js";
 
 const FILE_PATH = /\/files\/([^/]+)\/([^/]+)\/(\d+)(?:[/?]|$)/;
 
+function isAsDescribed(file, fileUrl) {
+  const query = new URLSearchParams(fileUrl.split("?")[1]);
+  const facts = { size: file.size, time: Math.floor(file.takenAtMs / 1000) };
+  return Object.entries(facts).every(
+    ([name, value]) => !query.has(name) || Number(query.get(name)) === value,
+  );
+}
+
 /** The card slot, and the URLs of the files in it. */
 export function createSlot(card, label) {
   const slot = {
@@ -31,7 +39,8 @@ export function createSlot(card, label) {
   function find(fileUrl) {
     const [, serial, storageId, id] = FILE_PATH.exec(fileUrl) ?? [];
     if (serial !== label.serial) return undefined;
-    return requireCard(storageId).find(Number(id));
+    const file = requireCard(storageId).find(Number(id));
+    return file && isAsDescribed(file, fileUrl) ? file : undefined;
   }
 
   function requireFile(fileUrl) {

@@ -73,7 +73,7 @@ export function download(device, request) {
   const ticket = device.tickets.get(request.query.get("ticket"));
   const pass = request.pass ?? ticket?.pass;
   admit(device.claim, { ...request, pass }, { role: "viewer" });
-  const file = device.slot.requireFile(request.path);
+  const file = device.slot.requireFile(`${request.path}?${request.query}`);
   if (!request.pass && ticket.file !== file) {
     throw new Refusal("_passRequired", "That ticket is for another file.");
   }

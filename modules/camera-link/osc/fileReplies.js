@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { bytes, count, storageId } from "./replies.js";
 
-const UNKNOWN_TIME = "1970-01-01T00:00:00+00:00";
+export const UNKNOWN_TIME = "1970-01-01T00:00:00+00:00";
 const OSC_TIME = /^(\d{4}):(\d\d):(\d\d) (\d\d:\d\d:\d\d[+-]\d\d:\d\d)$/;
 const TYPES = { image: "photo", video: "video" };
 

@@ -1,3 +1,4 @@
+import { difference } from "es-toolkit/array";
 import { withDeadline } from "../../transport/index.js";
 import { failure } from "../failures.js";
 import { readBlockBody, readPictureBody } from "./fileBodies.js";
@@ -6,25 +7,30 @@ import {
   idResults,
   pageResults,
   playbackResults,
+  UNKNOWN_TIME,
 } from "./fileReplies.js";
 
 const PAGE_ENTRIES = 200;
 const MAX_DELETED_AT_ONCE = 128;
 const IDLE_LIMIT_MS = 10_000;
+const ID_IN_URL = /\/files\/[^/]+\/[^/]+\/(\d+)/;
 
-/** Those of the rising `ids` that lie in none of the rising, inclusive `ranges`. */
-function outside(ranges, ids) {
+/** Those of `files` whose ids lie in none of the inclusive `ranges`. Both rise. */
+function outside(ranges, files) {
   let place = 0;
-  return ids.filter((id) => {
+  return files.filter(({ id }) => {
     while (place < ranges.length && ranges[place][1] < id) place += 1;
     return place === ranges.length || id < ranges[place][0];
   });
 }
 
-/** The connected camera's card. A file is named by its `storageId` and `id`. */
+/** The connected camera's card. */
 export function createFiles(wire) {
-  const pathOf = ({ storageId, id }) =>
-    `/files/${wire.serial}/${storageId}/${id}`;
+  // A copy of a card gives the same ids to other files, so the camera checks size and time too.
+  function urlOf({ storageId, id, sizeBytes, takenAt, takenMs }) {
+    const time = takenAt === UNKNOWN_TIME ? "" : `&time=${takenMs / 1000}`;
+    return `/files/${wire.serial}/${storageId}/${id}?size=${sizeBytes}${time}`;
+  }
 
   const overWifi = (name, parameters, options) =>
     wire.command(name, parameters, { ...options, wifiOnly: true });
@@ -42,19 +48,20 @@ export function createFiles(wire) {
     return overWifi("camera.listFiles", parameters, { ...options, schema });
   }
 
-  /** Those of `ids` that are no longer on the card. */
-  async function findGone(storageId, ids, options) {
-    const rising = [...ids].sort((a, b) => a - b);
+  /** Those of one card's `files` that are no longer on it. */
+  async function findGone(files, options) {
+    const rising = [...files].sort((a, b) => a.id - b.id);
     const ranges = [];
 
     for (let more = rising.length > 0; more;) {
-      const afterId = ranges.at(-1)?.[1] ?? rising[0] - 1;
+      const afterId = ranges.at(-1)?.[1] ?? rising[0].id - 1;
       const results = await overWifi(
         "camera._listFileIds",
         { afterId },
         { ...options, schema: idResults(afterId) },
       );
-      if (results._storageID !== storageId) throw failure("wrongCard");
+      if (results._storageID !== rising[0].storageId)
+        throw failure("wrongCard");
       ranges.push(...results.ranges);
       more = results.more;
     }
@@ -64,12 +71,11 @@ export function createFiles(wire) {
   async function removeAllOrNone(files) {
     const { fileUrls } = await overWifi(
       "camera.delete",
-      { fileUrls: files.map(pathOf) },
+      { fileUrls: files.map(urlOf) },
       { once: true, schema: deleteResults },
     );
-    return files.filter((file) =>
-      fileUrls.some((url) => `${url}/`.includes(`${pathOf(file)}/`)),
-    );
+    const keptIds = fileUrls.map((url) => Number(ID_IN_URL.exec(url)?.[1]));
+    return files.filter(({ id }) => keptIds.includes(id));
   }
 
   /** Deletes files of one card, and resolves with those that the camera kept. */
@@ -81,10 +87,9 @@ export function createFiles(wire) {
       if (error.code !== "invalidParameterValue") throw error;
 
       // One file that has gone already makes the camera refuse them all.
-      const ids = files.map(({ id }) => id);
-      const gone = await findGone(files[0].storageId, ids);
-      if (gone.length === 0) throw error;
-      return remove(files.filter(({ id }) => !gone.includes(id)));
+      const gone = await findGone(files);
+      if (gone.length === 0) throw failure("wrongCard", { cause: error });
+      return remove(difference(files, gone));
     }
   }
 
@@ -93,7 +98,7 @@ export function createFiles(wire) {
     const headers = { Range: `bytes=${start}-${start + length - 1}` };
 
     return wire.request(
-      pathOf(file),
+      urlOf(file),
       { ...options, headers, timeoutMs: IDLE_LIMIT_MS },
       (response, { extend }) =>
         readBlockBody(response, block, (byteCount) => {
@@ -108,7 +113,7 @@ export function createFiles(wire) {
     const start = (deadline) =>
       download({
         ...deadline,
-        url: wire.urlFor(pathOf(file)),
+        url: wire.urlFor(urlOf(file)),
         headers: wire.headers(),
       });
     const inTurn = (turn) =>
@@ -119,7 +124,7 @@ export function createFiles(wire) {
   /** `size` is "thumb" or "preview". */
   const readPicture = (file, size, { signal }) =>
     wire.request(
-      `${pathOf(file)}?type=${size}`,
+      `${urlOf(file)}&type=${size}`,
       { signal, timeoutMs: IDLE_LIMIT_MS },
       readPictureBody,
     );
@@ -127,7 +132,7 @@ export function createFiles(wire) {
   async function playbackUrl(file, { signal }) {
     const { url } = await overWifi(
       "camera._getPlaybackUrl",
-      { fileUrl: pathOf(file) },
+      { fileUrl: urlOf(file) },
       { signal, schema: playbackResults },
     );
     return wire.urlFor(url);

@@ -1,12 +1,17 @@
 import { ignore } from "../../camera-link/index.js";
 import { packFile, unpackFile } from "../file.js";
 import { createJournal } from "../storage/journal.js";
-import { loadOnce } from "../timing.js";
+import { inSlices, loadOnce } from "../timing.js";
+
+const NO_JOBS = { queued: 0, failed: 0, cancelled: 0, gallery: 0, app: 0 };
 
 const codec = {
   pack: (job) => ({ ...job, file: packFile(job.file) }),
   unpack: (row) => ({ ...row, file: unpackFile(row.file) }),
 };
+
+export const isUnfinished = (job) =>
+  job?.state === "queued" || job?.state === "failed";
 
 /**
  * The files asked of one camera. A job is `{file, state, earlierSave, message?}`,
@@ -16,34 +21,35 @@ const codec = {
 export function createBatch(files, path, cameraId) {
   const journal = createJournal(files, path, codec);
   const jobs = journal.entries;
-  const counts = { queued: 0, failed: 0, cancelled: 0, gallery: 0, app: 0 };
-  const bytes = { ...counts };
+  const counts = { ...NO_JOBS };
+  const bytes = { ...NO_JOBS };
   const queuedByCard = new Map();
   const failed = new Set();
+
+  const jobFor = (file) => jobs.get(file.key);
 
   function queuedOn(storageId) {
     if (!queuedByCard.has(storageId)) queuedByCard.set(storageId, new Set());
     return queuedByCard.get(storageId);
   }
 
-  const groupOf = ({ file, state }) =>
-    ({ queued: queuedOn(file.storageId), failed })[state];
-
   function enter(job) {
     counts[job.state] += 1;
     bytes[job.state] += job.file.sizeBytes;
-    groupOf(job)?.add(job);
+    if (job.state === "queued") queuedOn(job.file.storageId).add(job);
+    if (job.state === "failed") failed.add(job);
   }
 
   function leave(job) {
     counts[job.state] -= 1;
     bytes[job.state] -= job.file.sizeBytes;
-    groupOf(job)?.delete(job);
+    queuedOn(job.file.storageId).delete(job);
+    failed.delete(job);
   }
 
   function put(changed) {
     for (const job of changed) {
-      if (jobs.has(job.file.key)) leave(jobs.get(job.file.key));
+      if (jobFor(job.file)) leave(jobFor(job.file));
       enter(job);
     }
     // The ledger, not the queue, is what keeps a file from being lost or saved twice.
@@ -52,13 +58,25 @@ export function createBatch(files, path, cameraId) {
       .catch(ignore);
   }
 
+  /** Leaves out any job that changes before its slice has its turn. */
+  function markAll(marked, state) {
+    const isUnchanged = (job) => jobFor(job.file) === job;
+    const toState = ({ file, earlierSave }) => ({ file, earlierSave, state });
+    return inSlices(marked, (slice) =>
+      put(slice.filter(isUnchanged).map(toState)),
+    );
+  }
+
   const load = loadOnce(async () => {
     await journal.load();
-    jobs.forEach(enter);
+    await inSlices([...jobs.values()], (slice) => slice.forEach(enter));
   });
 
   function clear() {
-    jobs.forEach(leave);
+    Object.assign(counts, NO_JOBS);
+    Object.assign(bytes, NO_JOBS);
+    queuedByCard.clear();
+    failed.clear();
     return journal.clear();
   }
 
@@ -67,15 +85,16 @@ export function createBatch(files, path, cameraId) {
     counts,
     bytes,
     failed,
+    jobFor,
+    queuedOn,
+    queued: () => [...queuedByCard.values()].flatMap((group) => [...group]),
+    size: () => jobs.size,
+
     load,
     put,
+    mark: (job, state, message) => put([{ ...job, state, message }]),
+    markAll,
     clear,
-    queuedOn,
     flush: journal.flush,
-    size: () => jobs.size,
-    jobFor: (file) => jobs.get(file.key),
-    queued: () => [...queuedByCard.values()].flatMap((group) => [...group]),
-    mark: (marked, state, message) =>
-      put(marked.map((job) => ({ ...job, state, message }))),
   };
 }

@@ -8,18 +8,22 @@ import { createBatch } from "./batch.js";
 export function createBatches({ files, folders }) {
   const folder = `${folders.documents}/queue`;
   const headings = createJournal(files, `${folder}/batches.jsonl`);
+  let isLoaded = false;
 
   const partsFolderOf = (cameraId) => `${folder}/${cameraId}/parts`;
   const of = memoize((cameraId) =>
     createBatch(files, `${folder}/${cameraId}/jobs.jsonl`, cameraId),
   );
-  const all = () =>
+  const listed = () =>
     [...headings.entries.keys()].map((cameraId) => of(cameraId));
+  // A batch that is half read holds jobs that later lines have finished.
+  const all = () => (isLoaded ? listed() : []);
   const headingOf = (cameraId) => headings.entries.get(cameraId);
 
   const load = loadOnce(async () => {
     await headings.load();
-    await Promise.all(all().map((batch) => batch.load()));
+    await Promise.all(listed().map((batch) => batch.load()));
+    isLoaded = true;
   });
 
   const setHeading = (cameraId, fields) =>
@@ -37,6 +41,9 @@ export function createBatches({ files, folders }) {
     all,
     headingOf,
     partsFolderOf,
+    isLoaded: () => isLoaded,
+    has: (file, state) =>
+      all().some((batch) => batch.jobFor(file)?.state === state),
 
     /** Files join a batch that is under way. A finished one makes way for them. */
     async open(cameraId, cameraName) {

@@ -7,10 +7,12 @@ function phaseOf(batch, { pausedBy, isSaving }) {
   return isSaving ? "saving" : "waiting";
 }
 
-function problemOf(phase, { pausedBy, hasWifi }) {
-  if (phase === "paused" && pausedBy === "phoneFull")
+function problemOf(batch, phase, { pausedBy, storageId }) {
+  if (phase === "paused" && pausedBy === "phoneFull") {
     return failure("phoneFull");
-  return phase === "waiting" && hasWifi ? failure("otherCard") : null;
+  }
+  const isCardAway = batch.queuedOn(storageId).size === 0;
+  return phase === "waiting" && isCardAway ? failure("otherCard") : null;
 }
 
 /** A batch as screens show it. */
@@ -27,7 +29,7 @@ export function describeBatch(batch, situation) {
     cameraId,
     cameraName,
     phase,
-    problem: problemOf(phase, situation),
+    problem: problemOf(batch, phase, situation),
     total: batch.size(),
     saved: counts.gallery + counts.app,
     keptInApp: counts.app,

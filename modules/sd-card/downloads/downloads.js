@@ -1,26 +1,23 @@
-import { maxBy, uniqBy } from "es-toolkit/array";
 import pLimit from "p-limit";
 import { createStore } from "zustand/vanilla";
 import { ignore } from "../../camera-link/index.js";
 import { failure } from "../failures.js";
-import { fitsIn } from "../storage/room.js";
-import { sizeOf } from "../timeline/index.js";
-import { paced } from "../timing.js";
+import { inSlices, paced } from "../timing.js";
 import { createSpeedometer } from "../transfer/speedometer.js";
+import { isUnfinished } from "./batch.js";
 import { createBatches } from "./batches.js";
 import { describeBatch } from "./describeBatch.js";
 import { createLifeline } from "./lifeline.js";
+import { createPlanner } from "./planner.js";
 import { createRunner } from "./runner.js";
-
-const isUnfinished = (job) =>
-  job?.state === "queued" || job?.state === "failed";
 
 /** The queue of files to save. It outlives the link and the app. */
 export function createDownloads(parts) {
-  const { files, gallery, link, slot, saved, cameraNameOf } = parts;
+  const { files, gallery, link, saved, summaries, cameraNameOf } = parts;
   const store = createStore(() => ({ batches: [] }));
   const speedometer = createSpeedometer();
   const batches = createBatches(parts);
+  const plan = createPlanner({ ...parts, speedometer }, batches);
   const lifeline = createLifeline(link);
   const inOrder = pLimit(1);
 
@@ -28,7 +25,7 @@ export function createDownloads(parts) {
     describeBatch(batch, {
       ...batches.headingOf(batch.cameraId),
       isSaving: runner.isSaving(batch),
-      hasWifi: slot.of(batch.cameraId)?.hasWifi,
+      storageId: summaries.cardIn(batch.cameraId),
       tasks: runner.tasksOf(batch),
       speed: speedometer.measured(),
     });
@@ -55,39 +52,24 @@ export function createDownloads(parts) {
     if (!isSaving) publish.flush();
   }
 
-  function update() {
+  function adjustAndShow() {
     adjust();
     publish.flush();
   }
 
-  function stateOf(file) {
-    const states = batches.all().map((batch) => batch.jobFor(file)?.state);
-    if (states.includes("queued")) {
-      return runner.taskFor(file) ? "saving" : "queued";
+  /** Takes in a change of link or card. A queue that could not be read is tried again. */
+  async function update() {
+    if (!batches.isLoaded()) {
+      await Promise.allSettled([batches.load(), summaries.load()]);
     }
-    return states.includes("failed") ? "failed" : null;
+    adjustAndShow();
   }
 
-  async function plan(cameraId, chosen, { again = false } = {}) {
-    await Promise.all([batches.load(), saved.loadFor(chosen)]);
-    const freeBytes = await files.freeBytes();
-
-    const isQueued = (file) => ["queued", "saving"].includes(stateOf(file));
-    const wanted = uniqBy(chosen, ({ key }) => key).filter(
-      (file) => !isQueued(file) && (again || !saved.placeOf(file)),
-    );
-    const bytes = sizeOf(wanted);
-    // The gallery takes a copy, so for a moment a file is on the phone twice.
-    const largest = maxBy(wanted, (file) => file.sizeBytes)?.sizeBytes ?? 0;
-    const needed = bytes + largest + batches.of(cameraId).bytes.queued;
-
-    return {
-      files: wanted,
-      bytes,
-      seconds: bytes / speedometer.expected(),
-      fits: fitsIn(freeBytes, needed),
-      freeBytes,
-    };
+  function stateOf(file) {
+    if (batches.has(file, "queued")) {
+      return runner.taskFor(file) ? "saving" : "queued";
+    }
+    return batches.has(file, "failed") ? "failed" : null;
   }
 
   async function add(cameraId, chosen, { again = false } = {}) {
@@ -103,26 +85,37 @@ export function createDownloads(parts) {
       state: "queued",
       earlierSave: again ? saved.savedAtOf(file) : null,
     });
-    await batch.put(wanted.map(toJob));
-    update();
+    await inSlices(wanted, (slice) => batch.put(slice.map(toJob)).then(adjust));
+    publish.flush();
     return wanted.length;
   }
 
   function setPaused(cameraId, pausedBy) {
     batches.setPaused(cameraId, pausedBy);
-    update();
+    adjustAndShow();
+  }
+
+  // The first slice is marked at once, so a short batch never shows its old state.
+  async function markAll(batch, jobs, state) {
+    const marking = batch.markAll(jobs, state);
+    adjustAndShow();
+    await marking;
+    adjustAndShow();
   }
 
   function retryFailed(cameraId) {
     const batch = batches.of(cameraId);
-    batch.mark([...batch.failed], "queued");
-    setPaused(cameraId, null);
+    batches.setPaused(cameraId, null);
+    return markAll(batch, [...batch.failed], "queued");
   }
+
+  // From the back, or the runner would begin each slice's files only to have them called off.
+  const cancelJobs = (batch, jobs) =>
+    markAll(batch, jobs.filter(isUnfinished).reverse(), "cancelled");
 
   async function cancel(cameraId) {
     const batch = batches.of(cameraId);
-    batch.mark(batch.queued(), "cancelled");
-    update();
+    await cancelJobs(batch, batch.queued());
     await runner.settled();
     await files.removeFolder(batches.partsFolderOf(cameraId)).catch(ignore);
   }
@@ -131,21 +124,16 @@ export function createDownloads(parts) {
     await batches.load();
     await cancel(cameraId);
     await batches.remove(cameraId);
-    update();
+    adjustAndShow();
   }
 
   /** Cancels the jobs that `pick(batch)` names, whose files have left the card. */
-  function withdraw(pick) {
-    for (const batch of batches.all()) {
-      batch.mark(pick(batch).filter(isUnfinished), "cancelled");
-    }
-    update();
-  }
+  const withdraw = (pick) =>
+    Promise.all(batches.all().map((batch) => cancelJobs(batch, pick(batch))));
 
-  async function start() {
+  function start() {
     runner.start();
-    await batches.load();
-    update();
+    return update();
   }
 
   async function stop() {

@@ -1,5 +1,6 @@
 import { ignore } from "../../camera-link/index.js";
 import { createPart } from "../transfer/part.js";
+import { isUnfinished } from "./batch.js";
 import { createFileSaver } from "./saveFile.js";
 
 // Enough that the link has work while other files are being checked and handed over.
@@ -27,7 +28,7 @@ export function createRunner(parts, batches, listeners) {
     if (error.code === "phoneFull") {
       batches.setPaused(batch.cameraId, "phoneFull");
     } else {
-      batch.mark([job], "failed", error.message);
+      batch.mark(job, "failed", error.message);
     }
   }
 
@@ -36,11 +37,10 @@ export function createRunner(parts, batches, listeners) {
     try {
       const place = await saveFile(task);
       // Saved is saved, even if Cancel came a moment too late.
-      if (batch.jobFor(job.file)) batch.mark([job], place);
+      if (batch.jobFor(job.file)) batch.mark(job, place);
     } catch (error) {
       if (!signal.aborted) recordFailure(task, error);
-      const state = batch.jobFor(job.file)?.state;
-      const mayResume = state === "queued" || state === "failed";
+      const mayResume = isUnfinished(batch.jobFor(job.file));
       if (!mayResume) await part.discard().catch(ignore);
     }
 

@@ -21,7 +21,7 @@ export function createFileSaver(parts) {
     const { job, part, camera } = task;
     const { file, earlierSave } = job;
     const remote = slot.overWifi(slot.current().cameraId);
-    await saved.loadCard(file.storageId);
+    await saved.check([file]);
 
     // The app was killed after saving this file and before ticking it off.
     const savedAt = saved.savedAtOf(file);
@@ -33,9 +33,9 @@ export function createFileSaver(parts) {
   }
 
   /** A full phone or a swapped card can look like any other fault, and is not the file's. */
-  async function explain(error, { job, signal }) {
+  async function explain(error, { job, bytes, signal }) {
     if (signal.aborted) throw error;
-    await requireRoom(files, job.file.sizeBytes);
+    await requireRoom(files, job.file.sizeBytes - bytes);
     await link.refreshStatus().catch(ignore);
     throw isLinkFault(error) ? failure("unreadable") : inPlainWords(error);
   }

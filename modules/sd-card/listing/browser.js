@@ -7,7 +7,7 @@ const CARD_CHANGES = new Set(["wrongCard", "noCard"]);
 
 /** Keeps `view` on whichever card one camera holds, and current, while a screen has it open. */
 export function createBrowser(cameraId, view, parts) {
-  const { link, slot, summaries, pictures } = parts;
+  const { link, slot, summaries, pictures, saved, caches } = parts;
   const { store } = view;
   let screens = 0;
   let stopWatching = null;
@@ -26,7 +26,9 @@ export function createBrowser(cameraId, view, parts) {
     store.setState({ listing: true });
     await catchUp(index, slot.overWifi(cameraId), {
       signal,
+      card: slot.of(cameraId),
       onPage,
+      onGone: saved.dropMarks,
       giveWay: pictures.settled,
     });
   }
@@ -36,7 +38,7 @@ export function createBrowser(cameraId, view, parts) {
     if (signal.aborted) return;
 
     const card = slot.of(cameraId);
-    const storageId = card ? card.storageId : summaries.lastCardIn(cameraId);
+    const storageId = summaries.cardIn(cameraId);
     if (!storageId) return view.clear({ loaded: true, noCard: Boolean(card) });
 
     const index = await view.showCard(storageId, signal);
@@ -93,6 +95,8 @@ export function createBrowser(cameraId, view, parts) {
   function open() {
     screens += 1;
     if (screens === 1) {
+      // The phone may have emptied its cache since the last look.
+      caches.pictures.forgetPeeks();
       stopWatching = slot.watch(onSlotChange);
       refresh();
     }

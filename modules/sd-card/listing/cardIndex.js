@@ -1,11 +1,12 @@
-import { xor } from "es-toolkit/array";
+import { keyBy, xor } from "es-toolkit/array";
+import { isEqual } from "es-toolkit/predicate";
 import { ignore } from "../../camera-link/index.js";
 import { packFile, toFile, unpackFile } from "../file.js";
 import { createJournal } from "../storage/journal.js";
+import { doubtBelow, NOTHING_LISTED, withPage } from "./coverage.js";
 
 // Shares the files' journal, so it is never stored ahead of the page that it counts.
 const COVERAGE = "coverage";
-const NOTHING_LISTED = { topId: 0, gaps: [] };
 const OPENING_FILES = 200;
 
 const byNewest = (a, b) => b.id - a.id;
@@ -16,8 +17,7 @@ const codec = {
 };
 
 /**
- * What this phone knows of one card: every file up to `topId`, but for the
- * `gaps` (each `{afterId, beforeId}`, newest first) that no page has covered yet.
+ * What this phone knows of one card: its files, and the coverage of their ids.
  * The newest files are also stored apart, as an opening to show while the rest is read.
  */
 export function createCardIndex(files, pathStem, storageId) {
@@ -27,36 +27,22 @@ export function createCardIndex(files, pathStem, storageId) {
 
   const coverage = () => entries.get(COVERAGE) ?? NOTHING_LISTED;
 
-  function coverageAfter({ afterId }, page) {
-    const { topId, gaps } = coverage();
-    const otherGaps = gaps.filter((gap) => gap.afterId !== afterId);
-    const rest = { afterId, beforeId: page.entries.at(-1)?.id };
-    const isLastPage = page.entries.length >= page.matching;
-    return {
-      topId: Math.max(topId, page.entries[0]?.id ?? 0),
-      gaps: isLastPage ? otherGaps : [rest, ...otherGaps],
-    };
-  }
-
   // The index can be listed again, so a full phone need not stop anyone browsing.
-  function addPage(bounds, page) {
-    if (page.entries.length === 0 && !bounds.beforeId) return;
-    const listed = page.entries.map((entry) => [
-      entry.id,
-      toFile(storageId, entry),
-    ]);
-    journal
-      .change([...listed, [COVERAGE, coverageAfter(bounds, page)]])
-      .catch(ignore);
-  }
+  const change = (changes) => journal.change(changes).catch(ignore);
 
-  /** The most files that the card can hold beyond those known. */
-  function mostUnlisted(newestFileId) {
-    const { topId, gaps } = coverage();
-    return gaps.reduce(
-      (sum, { afterId, beforeId }) => sum + beforeId - afterId - 1,
-      Math.max(0, newestFileId - topId),
-    );
+  function addPage(bounds, page) {
+    const unknown = page.entries
+      .map((entry) => toFile(storageId, entry))
+      .filter(({ id, key }) => entries.get(id)?.key !== key);
+
+    // Another file under a known id: this is a copy of the card, and any other id may differ too.
+    const isCopiedCard = unknown.some(({ id }) => entries.has(id));
+    const listed = withPage(coverage(), bounds, page);
+    const covered = isCopiedCard
+      ? doubtBelow(listed, page.entries.at(-1).id)
+      : listed;
+    if (unknown.length === 0 && isEqual(covered, coverage())) return;
+    change([...unknown.map((file) => [file.id, file]), [COVERAGE, covered]]);
   }
 
   async function loadOpening() {
@@ -65,13 +51,10 @@ export function createCardIndex(files, pathStem, storageId) {
   }
 
   function setOpening(newestFirst) {
-    const wanted = newestFirst.slice(0, OPENING_FILES).map(({ id }) => id);
-    const changedIds = xor(wanted, [...opening.entries.keys()]);
-    const toChange = (id) => [
-      id,
-      opening.entries.has(id) ? null : entries.get(id),
-    ];
-    opening.change(changedIds.map(toChange)).catch(ignore);
+    const wanted = keyBy(newestFirst.slice(0, OPENING_FILES), ({ key }) => key);
+    const changedKeys = xor(Object.keys(wanted), [...opening.entries.keys()]);
+    const changes = changedKeys.map((key) => [key, wanted[key] ?? null]);
+    opening.change(changes).catch(ignore);
   }
 
   return {
@@ -83,8 +66,9 @@ export function createCardIndex(files, pathStem, storageId) {
     clear: () => Promise.all([journal.clear(), opening.clear()]),
     coverage,
     addPage,
-    mostUnlisted,
-    remove: (ids) => journal.remove(ids).catch(ignore),
+    doubtAll: () =>
+      change([[COVERAGE, doubtBelow(coverage(), coverage().topId + 1)]]),
+    remove: (gone) => change(gone.map(({ id }) => [id, null])),
     count: () => entries.size - Number(entries.has(COVERAGE)),
     newestFirst: () => [...entries.values()].filter(isFile).sort(byNewest),
   };

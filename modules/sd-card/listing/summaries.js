@@ -25,6 +25,12 @@ export function createSummaries({ files, folders, slot, indexes }) {
   const cardsOf = (cameraId) => cameras.entries.get(cameraId) ?? [];
   const ofCard = (storageId) => cards.entries.get(storageId) ?? UNKNOWN_CARD;
 
+  /** The card that a camera holds or, with no link, held last. Null if there is none. */
+  function cardIn(cameraId) {
+    const card = slot.of(cameraId);
+    return card ? card.storageId : (cardsOf(cameraId)[0] ?? null);
+  }
+
   function publish() {
     const byCamera = new Map();
     for (const [cameraId, [storageId]] of cameras.entries) {
@@ -124,10 +130,10 @@ export function createSummaries({ files, folders, slot, indexes }) {
     load,
     update,
     ofCard,
+    cardIn,
     markSeen,
     markListed: (storageId) =>
       note(storageId, { listedAt: new Date().toISOString() }),
-    lastCardIn: (cameraId) => cardsOf(cameraId)[0] ?? null,
     forgetCard: (cameraId, storageId) =>
       setCards(cameraId, cardsBesides(cameraId, storageId)),
     forgetCamera: (cameraId) => load().then(() => setCards(cameraId, [])),

@@ -1,4 +1,5 @@
 import { createStore } from "zustand/vanilla";
+import { ignore } from "../../camera-link/index.js";
 import { sizeOf } from "../timeline/index.js";
 
 // Screens regroup every file that they are shown, so a long listing shows itself ever less often.
@@ -73,6 +74,7 @@ export function createView({ indexes, summaries, saved }) {
     if (signal.aborted) return;
     shown = indexes.hold(storageId);
     showIndex();
+    saved.check(store.getState().files).catch(ignore);
   }
 
   /** Shows what the phone has stored of a card, and resolves with its index. */

@@ -1,7 +1,8 @@
 import { ignore } from "../../camera-link/index.js";
 import { withDeadline } from "../../transport/index.js";
 import { failure } from "../failures.js";
-import { createTurns, persevere } from "../timing.js";
+import { createTurns } from "../timing.js";
+import { persevere } from "../transfer/persevere.js";
 
 const LONGEST_WAIT_MS = 2000;
 

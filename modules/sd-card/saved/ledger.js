@@ -1,11 +1,14 @@
-import { uniq } from "es-toolkit/array";
 import { memoize } from "es-toolkit/function";
 import { createStore } from "zustand/vanilla";
+import { byCard } from "../file.js";
 import { createJournal } from "../storage/journal.js";
 import { sizeOf } from "../timeline/index.js";
-import { loadOnce, paced } from "../timing.js";
+import { inSlices, loadOnce, paced } from "../timing.js";
 
-/** The record of which files have a checked copy on this phone, where, and since when. */
+/**
+ * The record of this phone's checked copies: those kept in app storage and, for
+ * each card, the `savedAt` of each file that the gallery took.
+ */
 export function createLedger({ files, folders }) {
   const kept = createJournal(files, `${folders.documents}/kept.jsonl`);
   const galleryMarksOf = memoize((storageId) =>
@@ -29,21 +32,11 @@ export function createLedger({ files, folders }) {
     store.setState({ ...list, revision: store.getState().revision + 1 });
   });
 
-  const load = loadOnce(() => kept.load().then(publish));
-  const loadCard = (storageId) =>
-    Promise.all([load(), galleryMarksOf(storageId).load()]);
-  const loadFor = (chosen) =>
-    Promise.all(uniq(chosen.map(({ storageId }) => storageId)).map(loadCard));
-
-  const keptCopyOf = ({ key }) =>
-    passing.has(key) ? undefined : kept.entries.get(key);
-  const galleryMarkOf = ({ key, storageId }) =>
-    galleryMarksOf(storageId).entries.get(key);
-
-  function placeOf(file) {
-    if (galleryMarkOf(file)) return "gallery";
-    return keptCopyOf(file) ? "app" : null;
-  }
+  const load = loadOnce(async () => {
+    await kept.load();
+    isListStale = true;
+    publish();
+  });
 
   function changeKept(key, copy) {
     isListStale ||= !passing.has(key);
@@ -51,36 +44,52 @@ export function createLedger({ files, folders }) {
   }
 
   async function whilePassing({ key }, work) {
-    const wasListed = kept.entries.has(key);
-    passing.add(key);
+    if (!kept.entries.has(key)) passing.add(key);
     try {
       return await work();
     } finally {
       passing.delete(key);
-      isListStale ||= wasListed || kept.entries.has(key);
+      isListStale ||= kept.entries.has(key);
       publish();
     }
   }
 
-  async function markInGallery({ key, storageId }) {
+  async function changeMarks(storageId, change) {
     const marks = galleryMarksOf(storageId);
     await marks.load();
-    await marks.set(key, new Date().toISOString()).finally(publish);
+    await change(marks).finally(publish);
   }
+
+  function dropMarksOnCard(gone) {
+    const keys = gone.map(({ key }) => key);
+    return changeMarks(gone[0].storageId, (marks) =>
+      inSlices(keys, marks.remove),
+    );
+  }
+
+  /** Marks leave with their files, so that a card costs no more to open after years of saves. */
+  const dropMarks = (gone) =>
+    Promise.allSettled(byCard(gone).map(dropMarksOnCard));
 
   return {
     store,
+    publish,
     load,
-    loadCard,
-    loadFor,
-    placeOf,
-    keptCopyOf,
-    savedAtOf: (file) =>
-      keptCopyOf(file)?.savedAt ?? galleryMarkOf(file) ?? null,
+    loadCard: (storageId) =>
+      Promise.all([load(), galleryMarksOf(storageId).load()]),
+    whilePassing,
+
+    keptCopies: () => [...kept.entries.values()],
+    keptCopyOf: ({ key }) =>
+      passing.has(key) ? undefined : kept.entries.get(key),
     markKept: (copy) => changeKept(copy.key, copy),
     unmarkKept: (copy) => changeKept(copy.key, null),
-    markInGallery,
-    whilePassing,
-    showNow: publish.flush,
+
+    galleryMarkOf: ({ key, storageId }) =>
+      galleryMarksOf(storageId).entries.get(key),
+    markInGallery: ({ key, storageId, savedAt }) =>
+      changeMarks(storageId, (marks) => marks.set(key, savedAt)),
+    dropMarks,
+    dropCard: (storageId) => changeMarks(storageId, (marks) => marks.clear()),
   };
 }

@@ -1,139 +1,112 @@
-import { ignore } from "../../camera-link/index.js";
+import { uniq } from "es-toolkit/array";
 import { failure, inPlainWords } from "../failures.js";
-import { nameOnPhone } from "../file.js";
-import { createTurns } from "../timing.js";
+import { inSlices, loadOnce } from "../timing.js";
+import { createCopies } from "./copies.js";
 import { createLedger } from "./ledger.js";
 
-/** The phone's copies: in the gallery or, where that will not have them, in app storage. */
-export function createSaved({ files, folders, gallery }) {
-  const ledger = createLedger({ files, folders });
-  const inTurn = createTurns();
+// A phone's file system answers on the JavaScript thread.
+const FILE_CALLS_PER_SLICE = 50;
+
+const forEachOnDisk = (kept, work) =>
+  inSlices(kept, (slice) => Promise.all(slice.map(work)), FILE_CALLS_PER_SLICE);
+
+/** Says which files are saved, in the gallery or in app storage, and how sure that is. */
+export function createSaved(parts) {
+  const { files, gallery } = parts;
+  const ledger = createLedger(parts);
+  const copies = createCopies(parts, ledger);
   const savedInThisConnection = new Set();
+  // Their records stay, since a file that cannot be seen now may be there next time.
+  const missingCopies = new WeakSet();
 
-  const pathOf = (copy) => `${folders.documents}/kept/${copy.savedName}`;
+  const load = loadOnce(() => ledger.load().then(copies.tidyUp));
 
-  // A mark must never outlive its file, so it goes first.
-  async function removeCopy(copy) {
-    await ledger.unmarkKept(copy);
-    await files.remove(pathOf(copy));
+  function wholeCopyOf(file) {
+    const copy = ledger.keptCopyOf(file);
+    return missingCopies.has(copy) ? undefined : copy;
   }
 
-  async function handToGallery(copy) {
-    try {
-      await gallery.save(pathOf(copy));
-    } catch (cause) {
-      throw failure("galleryRefused", { cause });
+  function placeOf(file) {
+    if (ledger.galleryMarkOf(file)) return "gallery";
+    return wholeCopyOf(file) ? "app" : null;
+  }
+
+  /** "certain", "older" (the gallery, which we cannot see, had it once) or "unsaved". */
+  function trustIn(file) {
+    if (savedInThisConnection.has(file.key) || wholeCopyOf(file)) {
+      return "certain";
     }
-    await ledger.markInGallery(copy);
-    await removeCopy(copy);
+    return ledger.galleryMarkOf(file) ? "older" : "unsaved";
   }
 
-  async function keepInApp(part, copy, earlierCopy) {
-    await part.moveTo(pathOf(copy));
-    try {
-      await ledger.markKept(copy);
-    } catch (error) {
-      // A copy that the next launch would not find is no copy.
-      if (!earlierCopy) {
-        ledger.unmarkKept(copy).catch(ignore);
-        await files.remove(pathOf(copy));
-      }
-      throw error;
-    }
+  async function checkCopy(copy) {
+    const wasWhole = !missingCopies.has(copy);
+    const isWhole = await copies.isWhole(copy);
+    if (isWhole) missingCopies.delete(copy);
+    else missingCopies.add(copy);
+    if (isWhole !== wasWhole) ledger.publish();
   }
 
-  /**
-   * Takes a checked download and resolves with where it went. It is recorded in
-   * app storage before the gallery sees it, so a kill neither loses nor doubles it.
-   */
-  async function keep(part, file, { cameraId, cameraName }) {
-    const earlierCopy = ledger.keptCopyOf(file);
-    const copy = {
-      ...file,
-      cameraId,
-      cameraName,
-      savedName: earlierCopy?.savedName ?? nameOnPhone(cameraName, file),
-      savedAt: new Date().toISOString(),
-    };
-
-    return ledger.whilePassing(file, async () => {
-      await keepInApp(part, copy, earlierCopy);
-      try {
-        await handToGallery(copy);
-      } catch {
-        return "app";
-      }
-      savedInThisConnection.add(file.key);
-      return "gallery";
-    });
+  /** Makes `placeOf` and `trustIn` true of these files, by looking at their copies in app storage. */
+  async function check(chosen) {
+    const storageIds = uniq(chosen.map(({ storageId }) => storageId));
+    await Promise.all(storageIds.map(ledger.loadCard));
+    const kept = chosen.map(ledger.keptCopyOf).filter(Boolean);
+    await forEachOnDisk(kept, checkCopy);
   }
 
   /** The path of the file's copy in app storage, if that is there and whole. */
   async function findKept(file) {
     await ledger.load();
     const copy = ledger.keptCopyOf(file);
-    const isWhole = copy && (await files.size(pathOf(copy))) === file.sizeBytes;
-    return isWhole ? pathOf(copy) : null;
+    if (!copy) return null;
+    await checkCopy(copy);
+    return missingCopies.has(copy) ? null : copies.pathOf(copy);
   }
 
-  /** "certain", "older" (the gallery, which we cannot see, had it once) or "unsaved". */
-  async function trustIn(file) {
-    if (savedInThisConnection.has(file.key)) return "certain";
-    if (await findKept(file)) return "certain";
-    return ledger.placeOf(file) === "gallery" ? "older" : "unsaved";
+  async function keep(part, file, camera) {
+    const place = await copies.add(part, file, camera);
+    if (place === "gallery") savedInThisConnection.add(file.key);
+    return place;
   }
 
-  const ifStillKept = (copy, work) =>
-    inTurn(copy.key, () => ledger.keptCopyOf(copy) && work(copy));
-
-  async function moveToGallery(copies, { onProgress } = {}) {
+  async function moveToGallery(kept, { onProgress } = {}) {
     const isAllowed = await gallery.requestAccess();
     const outcome = { moved: [], failed: [] };
 
-    for (const copy of copies) {
+    for (const file of kept) {
       try {
         if (!isAllowed) throw failure("galleryDenied");
-        await ifStillKept(copy, handToGallery);
-        outcome.moved.push(copy);
+        await copies.moveToGallery(file);
+        outcome.moved.push(file);
       } catch (error) {
         const { code, message } = inPlainWords(error);
-        outcome.failed.push({ file: copy, code, message });
+        outcome.failed.push({ file, code, message });
       }
-      onProgress?.(outcome.moved.length + outcome.failed.length, copies.length);
+      onProgress?.(outcome.moved.length + outcome.failed.length, kept.length);
     }
-    ledger.showNow();
+    ledger.publish.flush();
     return outcome;
-  }
-
-  // Deleting is how a full phone gets room, so it goes ahead even if the record cannot be written yet.
-  async function discard(copy) {
-    try {
-      await removeCopy(copy);
-    } catch {
-      await files.remove(pathOf(copy));
-      await ledger.unmarkKept(copy);
-    }
-  }
-
-  async function remove(copies) {
-    for (const copy of copies) await ifStillKept(copy, discard);
-    ledger.showNow();
   }
 
   return {
     store: ledger.store,
-    load: ledger.load,
+    load,
     loadCard: ledger.loadCard,
-    loadFor: ledger.loadFor,
-    placeOf: ledger.placeOf,
-    savedAtOf: ledger.savedAtOf,
-    keep: (part, file, camera) =>
-      inTurn(file.key, () => keep(part, file, camera)),
-    findKept,
+    check,
+    placeOf,
     trustIn,
+    findKept,
+    savedAtOf: (file) =>
+      wholeCopyOf(file)?.savedAt ?? ledger.galleryMarkOf(file) ?? null,
+    uriOf: (copy) => files.uri(copies.pathOf(copy)),
+
+    keep,
     moveToGallery,
-    remove,
-    uriOf: (copy) => files.uri(pathOf(copy)),
-    endConnection: () => savedInThisConnection.clear(),
+    remove: (kept) =>
+      forEachOnDisk(kept, copies.remove).finally(ledger.publish.flush),
+    dropMarks: ledger.dropMarks,
+    dropCard: ledger.dropCard,
+    forgetConnection: () => savedInThisConnection.clear(),
   };
 }

@@ -35,7 +35,11 @@ export function createCache({ files, folder, maxBytes, onChange }) {
 
   async function markUsed(key, entry) {
     count(entry.bytes - (entries.get(key)?.bytes ?? 0));
-    journal.set(key, entry).catch(ignore);
+    const toTheEnd = [
+      [key, null],
+      [key, entry],
+    ];
+    journal.change(toTheEnd).catch(ignore);
     const path = pathOf(key);
     const uri = await files.uri(path);
     if (entries.has(key)) uris.set(key, uri);
@@ -91,6 +95,7 @@ export function createCache({ files, folder, maxBytes, onChange }) {
     forgetCamera,
     clear,
     peek: (key) => uris.get(key) ?? null,
+    forgetPeeks: () => uris.clear(),
     totalBytes: () => totalBytes,
   };
 }

@@ -36,8 +36,8 @@ export function createJournal(files, path, codec = {}) {
   let unwritten = "";
 
   function apply(key, value) {
-    entries.delete(key);
-    if (value !== null) entries.set(key, value);
+    if (value === null) entries.delete(key);
+    else entries.set(key, value);
   }
 
   // The break comes first, to part a new line from a torn one.
@@ -95,7 +95,7 @@ export function createJournal(files, path, codec = {}) {
 
   const flush = () => inOrder(writeOut);
 
-  /** Takes `[key, value]` pairs, where null deletes. A key that is set moves to the end. */
+  /** Takes `[key, value]` pairs, where null deletes. */
   function change(changes) {
     for (const [key, value] of changes) apply(key, value);
     unwritten += toLines(changes);
@@ -116,7 +116,8 @@ export function createJournal(files, path, codec = {}) {
     load: loadOnce(() => inOrder(read)),
     change,
     set: (key, value) => change([[key, value]]),
-    remove: (keys) => change(keys.map((key) => [key, null])),
+    remove: (keys) =>
+      change(keys.filter((key) => entries.has(key)).map((key) => [key, null])),
     clear,
     flush,
   };

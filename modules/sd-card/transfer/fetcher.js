@@ -1,8 +1,8 @@
 import { failure } from "../failures.js";
 import { requireRoom } from "../storage/room.js";
-import { persevere } from "../timing.js";
 import { fetchBlocks } from "./blocks.js";
 import { createPacer } from "./pacer.js";
+import { persevere } from "./persevere.js";
 
 /** Brings whole, checked files from a camera, with requests of one `priority`. */
 export function createFetcher({ files, crypto, speedometer }, priority) {

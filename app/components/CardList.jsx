@@ -1,10 +1,7 @@
 import { FlatList, View } from "react-native";
 import styles from "./CardList.styles";
 
-/**
- * Any number of records as cards, below `children`. It fills a Screen that does not scroll.
- * Not a FlashList, which mounts every card once a covered screen measures them all as empty.
- */
+/** Any number of records as cards, below `children`. It fills a Screen that does not scroll. */
 export default function CardList({
   records,
   renderCard,

@@ -20,7 +20,8 @@ export default function PromptLayer({ children }) {
   const isAsking = isTopmost && question !== null;
   return (
     <View style={styles.fill}>
-      <View aria-hidden={isAsking} style={styles.fill}>
+      {/* Were it flattened away, each question would detach and reattach every native screen. */}
+      <View collapsable={false} aria-hidden={isAsking} style={styles.fill}>
         {children}
       </View>
       {isAsking && <ConfirmDialog {...question} />}

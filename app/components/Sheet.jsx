@@ -1,4 +1,4 @@
-import { useEffect, useState } from "react";
+import { use, useEffect, useState } from "react";
 import {
   Animated,
   KeyboardAvoidingView,
@@ -8,7 +8,11 @@ import {
   ScrollView,
   View,
 } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import {
+  SafeAreaProvider,
+  useSafeAreaInsets,
+} from "react-native-safe-area-context";
+import { PromptsContext } from "../context/prompts";
 import IconButton from "./IconButton";
 import PromptLayer from "./PromptLayer";
 import styles from "./Sheet.styles";
@@ -56,7 +60,15 @@ function Panel({ title, onClose, children }) {
 
 // The Modal itself does not animate: iOS cannot open one while another is sliding away.
 export default function Sheet({ visible, ...panel }) {
+  const prompts = use(PromptsContext);
   if (!visible) return null;
+
+  // Android tells only the Modal about Back, even when a question lies over it.
+  function goBack() {
+    if (prompts.store.getState().question) prompts.dismissQuestion();
+    else panel.onClose();
+  }
+
   return (
     <Modal
       transparent
@@ -64,19 +76,22 @@ export default function Sheet({ visible, ...panel }) {
       navigationBarTranslucent
       supportedOrientations={["portrait", "landscape"]}
       aria-label={panel.title}
-      onRequestClose={panel.onClose}
+      onRequestClose={goBack}
     >
-      <PromptLayer>
-        <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-          <Pressable
-            aria-hidden
-            tabIndex={-1}
-            onPress={panel.onClose}
-            style={styles.outside}
-          />
-          <Panel {...panel} />
-        </KeyboardAvoidingView>
-      </PromptLayer>
+      {/* A sheet covers the download bar, so it measures the safe area for itself. */}
+      <SafeAreaProvider>
+        <PromptLayer>
+          <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+            <Pressable
+              aria-hidden
+              tabIndex={-1}
+              onPress={panel.onClose}
+              style={styles.outside}
+            />
+            <Panel {...panel} />
+          </KeyboardAvoidingView>
+        </PromptLayer>
+      </SafeAreaProvider>
     </Modal>
   );
 }

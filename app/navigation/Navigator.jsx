@@ -11,6 +11,12 @@ import Tabs from "./Tabs";
 const Stack = createNativeStackNavigator();
 const stacked = routes.filter((route) => !route.tabIcon);
 
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  // Maps, sliders and pictures take sideways drags, so on iOS only the edge swipes back.
+  fullScreenGestureEnabled: false,
+};
+
 const theme = {
   ...DarkTheme,
   colors: {
@@ -43,7 +49,7 @@ export default function Navigator() {
     >
       <DownloadBar>
         <Stack.Navigator
-          screenOptions={{ headerShown: false }}
+          screenOptions={SCREEN_OPTIONS}
           screenLayout={(screen) => <CameraGuard {...screen} />}
         >
           <Stack.Screen name="Tabs" component={Tabs} />

@@ -4,7 +4,6 @@ export default [
   {
     name: "LiveView",
     component: LiveViewScreen,
-    // Dragging a zoomed picture must not count as swiping back.
-    options: { fullScreenGestureEnabled: false, autoHideHomeIndicator: true },
+    options: { autoHideHomeIndicator: true },
   },
 ];

@@ -21,6 +21,7 @@ export default function StepScreen({
   return (
     <Screen title="Add camera" footer={footer}>
       <View
+        accessible
         role="progressbar"
         aria-label={`Step ${step} of ${STEPS.length}`}
         aria-valuemin={1}

@@ -16,7 +16,9 @@ export default function WebView({ source, label, onMessage, onCrash }) {
     return () => view.injectJavaScript(SAY_GOODBYE);
   }, []);
 
-  const isOurPage = ({ url }) => [source.baseUrl, "about:blank"].includes(url);
+  // WebKit asks about the address in its tidy form, in lower case and without ":80".
+  const ours = [source.baseUrl, new URL(source.baseUrl).href, "about:blank"];
+  const isOurPage = ({ url }) => ours.includes(url);
 
   return (
     <LibraryWebView

@@ -33,10 +33,22 @@ const missingFromHermes = [
   { object: "Object", property: "groupBy" },
   { object: "Map", property: "groupBy" },
   { object: "Array", property: "fromAsync" },
+  { object: "signal", property: "reason" },
   ...["RelativeTimeFormat", "PluralRules", "ListFormat", "Segmenter"].map(
     (property) => ({ object: "Intl", property }),
   ),
 ].map((use) => ({ ...use, message: "Hermes does not have it." }));
+
+const globalsMissingFromHermes = [
+  "Buffer",
+  "crypto",
+  "document",
+  "EventSource",
+  "localStorage",
+  "location",
+  "WebAssembly",
+  "Worker",
+];
 
 const forbidImports = (group, message) => ({
   "no-restricted-imports": ["error", { patterns: [{ group, message }] }],
@@ -96,7 +108,7 @@ module.exports = defineConfig([
     files: ["{app,modules,native}/**/*.{js,jsx}"],
     ignores: tests,
     rules: {
-      "no-restricted-globals": ["error", "Buffer", "crypto", "EventSource"],
+      "no-restricted-globals": ["error", ...globalsMissingFromHermes],
       "no-restricted-properties": ["error", ...missingFromHermes],
     },
   },

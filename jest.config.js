@@ -13,6 +13,7 @@ const UNTRANSPILED = [
 const project = (os) => ({
   displayName: os,
   preset: `jest-expo/${os}`,
+  setupFiles: ["<rootDir>/test/phone/setup.js"],
   modulePathIgnorePatterns: ["<rootDir>/(bench|dev/dist|dev/.data)/"],
   testMatch: ["<rootDir>/{app,native,test/phone}/**/*.test.{js,jsx}"],
   transformIgnorePatterns: [

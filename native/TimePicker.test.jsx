@@ -4,23 +4,10 @@ import {
   screen,
   waitFor,
 } from "@testing-library/react-native";
-import { Platform } from "react-native";
+import { NativeModules, Platform } from "react-native";
 import TimePicker from "./TimePicker";
 
-const mockOpenDialog = jest.fn();
-
-jest.mock("react-native/Libraries/TurboModule/TurboModuleRegistry", () => {
-  const registry = jest.requireActual(
-    "react-native/Libraries/TurboModule/TurboModuleRegistry",
-  );
-  return {
-    ...registry,
-    getEnforcing: (name) =>
-      name.endsWith("Picker")
-        ? { open: (options) => mockOpenDialog(options) }
-        : registry.getEnforcing(name),
-  };
-});
+const openNativeDialog = NativeModules.RNCTimePicker.open;
 
 function showPicker() {
   const handlers = { onChange: jest.fn(), onError: jest.fn() };
@@ -47,7 +34,7 @@ if (Platform.OS === "ios") {
 
   test("the dialog opens at the time, and only OK reports a new one", async () => {
     const { onChange } = showPicker();
-    mockOpenDialog
+    openNativeDialog
       .mockResolvedValueOnce({ action: "dismissedAction" })
       .mockImplementationOnce(async ({ value }) => ({
         action: "timeSetAction",
@@ -57,13 +44,13 @@ if (Platform.OS === "ios") {
     openDialog();
 
     await waitFor(() => expect(onChange.mock.calls).toEqual([["02:30"]]));
-    const [{ value, is24Hour }] = mockOpenDialog.mock.lastCall;
+    const [{ value, is24Hour }] = openNativeDialog.mock.lastCall;
     expect([timeOf(value), is24Hour]).toEqual(["18:05", true]);
   });
 
   test("a dialog that fails to open is reported", async () => {
     const { onError } = showPicker();
-    mockOpenDialog.mockRejectedValueOnce(new Error("No activity"));
+    openNativeDialog.mockRejectedValueOnce(new Error("No activity"));
     openDialog();
     await waitFor(() => expect(onError).toHaveBeenCalled());
   });

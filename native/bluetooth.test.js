@@ -12,6 +12,7 @@ import {
   Platform,
 } from "react-native";
 import { createStore } from "zustand/vanilla";
+import bluetooth from "./bluetooth";
 
 const SERIAL = "GL24000417";
 const INFO = { model: "Tawny", serialNumber: SERIAL, firmwareVersion: "1.4.2" };
@@ -38,12 +39,6 @@ function fakeNativeModule() {
   }
 
   return {
-    ScanEvent: "ScanEvent",
-    ReadEvent: "ReadEvent",
-    StateChangeEvent: "StateChangeEvent",
-    DisconnectionEvent: "DisconnectionEvent",
-    addListener() {},
-    removeListeners() {},
     createClient: jest.fn(),
     destroyClient: jest.fn(async () => {}),
     state: jest.fn(async () => "PoweredOn"),
@@ -67,9 +62,7 @@ function fakeNativeModule() {
   };
 }
 
-// The library looks its native half up as it loads.
-const native = (NativeModules.BlePlx = {});
-const bluetooth = require("./bluetooth").default;
+const native = NativeModules.BlePlx;
 
 let link;
 let pairing;

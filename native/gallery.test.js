@@ -1,20 +1,9 @@
 import { Paths } from "expo-file-system";
 import { Platform } from "react-native";
+import gallery from "./gallery";
 
-// The preset passes on only those classes that have a method.
-class Asset {
-  static create = jest.fn();
-  getUri() {}
-}
-
-const native = {
-  Album: class {},
-  Query: class {},
-  Asset,
-  requestPermissionsAsync: jest.fn(),
-};
-globalThis.expo.modules.ExpoMediaLibraryNext = native;
-const { default: gallery } = jest.requireActual("./gallery");
+const native = globalThis.expo.modules.ExpoMediaLibraryNext;
+const { Asset } = native;
 
 const onVersion = (version) =>
   jest.spyOn(Platform, "Version", "get").mockReturnValue(version);

@@ -1,15 +1,13 @@
-import nativeModule from "expo-location/build/ExpoLocation";
 import location from "./location";
 
-jest.mock("expo-location/build/ExpoLocation", () => ({
-  requestForegroundPermissionsAsync: async () => ({ granted: false }),
-  hasServicesEnabledAsync: async () => false,
-  watchPositionImplAsync: jest.fn(),
-  removeWatchAsync: jest.fn(),
-  addListener: jest.fn(() => ({ remove() {} })),
-}));
+const native = globalThis.expo.modules.ExpoLocation;
 
 test("a refusal is reported, not thrown", async () => {
+  native.requestForegroundPermissionsAsync.mockResolvedValue({
+    granted: false,
+  });
+  native.hasServicesEnabledAsync.mockResolvedValue(false);
+
   expect(await location.requestForegroundPermissionsAsync()).toEqual({
     granted: false,
   });
@@ -22,14 +20,13 @@ test("a watch gives each fix until it is removed", async () => {
     { accuracy: location.Accuracy.Highest },
     onFix,
   );
-  const [watchId, options] = nativeModule.watchPositionImplAsync.mock.lastCall;
+  const [watchId, options] = native.watchPositionImplAsync.mock.lastCall;
   expect(options).toEqual({ accuracy: 5 });
 
   const fix = { coords: { latitude: 52.1, longitude: 5.8, accuracy: 7 } };
-  const [, emit] = nativeModule.addListener.mock.lastCall;
-  emit({ watchId, location: fix });
+  native.emit("Expo.locationChanged", { watchId, location: fix });
   expect(onFix).toHaveBeenCalledWith(fix);
 
   watch.remove();
-  expect(nativeModule.removeWatchAsync).toHaveBeenCalledWith(watchId);
+  expect(native.removeWatchAsync).toHaveBeenCalledWith(watchId);
 });

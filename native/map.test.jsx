@@ -5,9 +5,6 @@ import { PlatformContext } from "../app/context/platform";
 import PlacementMap from "../app/screens/placement/PlacementMap";
 import map from "./map";
 
-jest.mock("expo-constants", () => ({ expoConfig: { extra: {} } }));
-jest.mock("react-native-maps/src/specs/NativeAirMapsModule", () => ({}));
-
 const OAK = { latitude: 52.1, longitude: 5.8 };
 const STREAM = { latitude: 52.2, longitude: 5.9 };
 

@@ -1,17 +1,10 @@
 import { Paths } from "expo-file-system";
 import { NativeModules } from "react-native";
+import shareSheet from "./shareSheet";
 
-const native = {
-  getConstants: () => ({}),
-  isBase64File: async () => false,
-  open: jest.fn(),
-};
-NativeModules.RNShare = native;
-const { default: shareSheet } = jest.requireActual("./shareSheet");
+const native = NativeModules.RNShare;
 
 test("files are shared by their URIs, with their type", async () => {
-  native.open.mockResolvedValue({ success: true });
-
   await shareSheet.open(["cache/fox.jpg", "cache/deer.jpg"], "image/*");
 
   expect(native.open.mock.lastCall[0]).toMatchObject({

@@ -1,6 +1,8 @@
 import { waitFor } from "@testing-library/react-native";
 import { NativeModules, PermissionsAndroid, Platform } from "react-native";
+import { CONNECT_ERRORS } from "react-native-wifi-reborn";
 import { createPhoneWifi } from "../modules/camera-link/wifi/phoneWifi";
+import wifi from "./wifi";
 
 const HOTSPOT = { ssid: "Tawny-0417", password: "kq3v8x2mfw7d" };
 
@@ -14,10 +16,7 @@ const LEAVING = Platform.select({
   ],
 });
 
-// The library looks its native half up as it loads.
-const native = (NativeModules.WifiManager = {});
-const { CONNECT_ERRORS } = require("react-native-wifi-reborn");
-const wifi = require("./wifi").default;
+const native = NativeModules.WifiManager;
 
 let calls;
 let cloud;

@@ -1,5 +1,6 @@
 import { ScrollView, View } from "react-native";
 import useCameraLink from "../hooks/useCameraLink";
+import useIsPastDoubleTap from "../hooks/useIsPastDoubleTap";
 import usePlatform from "../hooks/usePlatform";
 import { describeWifiNeed } from "../utils/linkWords";
 import Button from "./Button";
@@ -27,6 +28,19 @@ function HotspotDetails({ ssid, password }) {
   );
 }
 
+function CancelButton({ onPress }) {
+  const isReady = useIsPastDoubleTap();
+  return (
+    <Button
+      compact
+      variant="plain"
+      label="Cancel"
+      disabled={!isReady}
+      onPress={onPress}
+    />
+  );
+}
+
 function Actions({ link, isUnderWay, compact }) {
   const { systemSettings } = usePlatform();
   const hasFailed = Boolean(link.error ?? link.wifiError);
@@ -35,12 +49,7 @@ function Actions({ link, isUnderWay, compact }) {
     <>
       {link.hotspot && <HotspotDetails {...link.hotspot} />}
       {isUnderWay ? (
-        <Button
-          compact
-          variant="plain"
-          label="Cancel"
-          onPress={link.cancelWifi}
-        />
+        <CancelButton onPress={link.cancelWifi} />
       ) : (
         <Button
           compact={compact}

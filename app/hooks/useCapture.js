@@ -2,11 +2,9 @@ import { sleep } from "@gloaming/modules/transport";
 import { succeed, tick, warn } from "../utils/haptics";
 import useAction from "./useAction";
 import useCameraLink from "./useCameraLink";
+import { DOUBLE_TAP_MS } from "./useIsPastDoubleTap";
 import useServices from "./useServices";
 import useToast from "./useToast";
-
-// A quick camera can be done before the second half of a double tap lands.
-const DOUBLE_TAP_MS = 500;
 
 function useCaptureAction(command, doneMessage) {
   const toast = useToast();
@@ -23,6 +21,7 @@ function useCaptureAction(command, doneMessage) {
     }
   }
 
+  // A quick camera can be done before the second half of a double tap lands.
   return useAction(() => Promise.all([carryOut(), sleep(DOUBLE_TAP_MS)]));
 }
 

@@ -1,11 +1,13 @@
 import useCamera from "./useCamera";
 import useConfirm from "./useConfirm";
+import useHasWifi from "./useHasWifi";
 import useServices from "./useServices";
 import useToast from "./useToast";
 
 export default function useLeaveCamera(cameraId) {
-  const { cloud } = useServices();
+  const { cloud, link } = useServices();
   const camera = useCamera(cameraId);
+  const hasWifi = useHasWifi(cameraId);
   const confirm = useConfirm();
   const toast = useToast();
 
@@ -20,6 +22,8 @@ export default function useLeaveCamera(cameraId) {
     if (!isSure) return;
 
     try {
+      // The server cannot be told from the camera's hotspot.
+      if (hasWifi) await link.dropWifi();
       await cloud.removeMember(cameraId, cloud.userId);
       toast(`You left ${camera.name}`);
     } catch (error) {

@@ -1,9 +1,11 @@
 import { CARD_CASES } from "../../dev/camera/index.js";
+import { giveCamera, makeAccount, shareCamera } from "../../dev/seed/index.js";
 import { edit } from "../support/edits.js";
-import { openDashboard } from "./support/dashboard.js";
+import { openCamera, openDashboard } from "./support/dashboard.js";
+import { filesRow, noiseCard, saveNew } from "./support/files.js";
 import { expect, expectAccessible, test } from "./support/fixtures.js";
 import { expectVideoPlaying } from "./support/live.js";
-import { button } from "./support/places.js";
+import { button, openTab } from "./support/places.js";
 
 const tile = (page, name) => page.getByRole("group", { name });
 
@@ -17,7 +19,7 @@ async function chooseOption(page, name) {
   await button(page, name).click();
 }
 
-test("over Bluetooth a double tap takes one photo, and a clip is recorded", async ({
+test("over Bluetooth a double tap takes one photo, a clip is recorded, and WiFi is offered to see them", async ({
   stack,
   openPhone,
 }) => {
@@ -36,11 +38,12 @@ test("over Bluetooth a double tap takes one photo, and a clip is recorded", asyn
   await expect(page.getByText("Video saved to the SD card")).toBeVisible();
 
   expect(camera.card.files.map(({ type }) => type)).toEqual(["image", "video"]);
+  await expect(button(page, "Show latest picture")).toBeVisible();
   await button(page, "Back").click();
   await expect.poll(() => stack.farm.air.usage().connections).toBe(0);
 });
 
-test("a low battery and a nearly full, full or missing card each show", async ({
+test("a low battery, a nearly full, full or missing card, and a reset each show", async ({
   stack,
   openPhone,
 }) => {
@@ -63,6 +66,12 @@ test("a low battery and a nearly full, full or missing card each show", async ({
     page.getByText("There is no SD card in the camera."),
   ).toBeVisible();
   await expect(tile(page, "SD card")).toContainText("No card");
+
+  camera.pressReset();
+  camera.dropLinks();
+  await expect(page.getByText("The camera has been reset")).toBeVisible();
+  await button(page, "Pair again").click();
+  await expect(page.getByText("In your list as Heron bend")).toBeVisible();
 });
 
 test("a hotspot that the phone will not join is joined by hand", async ({
@@ -142,16 +151,50 @@ test("moving a camera keeps a name that another phone gave it meanwhile", async 
     .toMatchObject({ name: "Otter slide", siteId: expect.any(String) });
 });
 
-test("a camera that was reset offers to be paired again", async ({
+test("a hotspot is left for another camera or for the server, asking first while files are saved", async ({
   stack,
   openPhone,
 }) => {
-  const { page, camera } = await openDashboard({ stack, openPhone });
-  camera.pressReset();
+  const { page, account, camera } = await openDashboard(
+    { stack, openPhone },
+    { camera: { card: noiseCard(2), tuning: { bytesPerSecond: 4000 } } },
+  );
+  const owner = await makeAccount(stack);
+  const { cameraId } = await giveCamera(stack, owner, {
+    name: "Otter slide",
+    card: noiseCard(1),
+  });
+  await shareCamera(stack, {
+    owner,
+    cameraId,
+    member: account,
+    role: "viewer",
+  });
+  const countDevices = async () => (await account.pull()).device.size;
+  const devicesBefore = await countDevices();
+  await filesRow(page).click();
+  await button(page, "Connect WiFi").dblclick();
+  await saveNew(page);
+  await button(page, "Back").click();
+  await chooseOption(page, "Disconnect");
+  await button(page, "Keep saving").click();
 
+  await button(page, "Back").click();
+  await page.getByRole("button", { name: /^Otter slide/ }).click();
   await button(page, "Connect").click();
-  await expect(page.getByRole("alert")).toContainText("has been reset");
-  await button(page, "Pair again").click();
+  await button(page, "Switch camera").click();
+  await button(page, "Show latest picture").click();
+  await expect(page.getByText("Connected by WiFi")).toBeVisible();
+  expect(camera.describe().wifi.phase).toBe("off");
+  await chooseOption(page, "Leave camera");
+  await button(page, "Leave").click();
+  await expect(page.getByRole("heading", { name: "Cameras" })).toBeVisible();
 
-  await expect(page.getByText("In your list as Heron bend")).toBeVisible();
+  await openCamera(page);
+  await button(page, "Connect").click();
+  await expect(page.getByText(/^Saving \d of 2/)).toBeVisible();
+  await button(page, "Back").click();
+  await openTab(page, "Account");
+  await button(page, "Sign out").click();
+  await expect.poll(countDevices).toBe(devicesBefore - 1);
 });

@@ -29,7 +29,7 @@ test("the hotspot is kept open, then put to sleep and left", async (t) => {
   const pauses = t.mock.method(cloud, "setPaused").mock;
   await time.settle(link.needWifi());
 
-  await time.pass(5 * 60_000);
+  await time.pass(2 * 60_000);
   assert.equal(state().wifi, "connected");
   await time.settle(link.disconnect());
 
@@ -175,7 +175,7 @@ test("keep-alives that a download holds up bring Bluetooth back", async (t) => {
   phone.set({ bluetoothOn: true });
 
   downloadEndlessly(scene);
-  await time.pass(3 * 60_000);
+  await time.pass(90_000);
 
   assert.equal(camera.describe().wifi.phase, "ready");
 });

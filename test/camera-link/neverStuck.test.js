@@ -28,6 +28,15 @@ const EVENTS = {
   powerFlips: ({ camera }) => camera.setPower(!camera.describe().powered),
   bluetoothFlips: ({ phone }) =>
     phone.set({ bluetoothOn: !phone.store.getState().bluetoothOn }),
+  wifiFades: ({ camera, kind }) =>
+    camera.addFault({
+      on: "request",
+      link: "wifi",
+      kind,
+      skip: 1,
+      times: 12,
+      delayMs: 9000,
+    }),
   requestsFail: ({ camera, kind }) =>
     camera.addFault({ on: "request", kind, times: 4, delayMs: 9000 }),
 };
@@ -67,7 +76,7 @@ test("whatever befalls two cameras, every call ends and Connect works again", as
 
   const recovers = fc.asyncProperty(events, async (happenings) => {
     const scene = await besideCamera({ tuning: TUNING });
-    const { link, time, cloud, cameras, phone } = scene;
+    const { link, time, cloud, cameras, phone, air } = scene;
     try {
       cameras.push(createCamera({ seed: 2, tuning: TUNING }));
       const ids = await Promise.all(cameras.map((each) => adopt(cloud, each)));
@@ -76,8 +85,10 @@ test("whatever befalls two cameras, every call ends and Connect works again", as
         assert.ok(!reason || reason.name === "Failure", reason);
       }
       await calmDown(scene);
-      const { bluetooth, wifi } = link.store.getState();
+      const { isFinding, bluetooth, wifi } = link.store.getState();
       assert.match(`${bluetooth} ${wifi}`, /^(off|connected) (off|connected)$/);
+      assert.equal(isFinding, false);
+      assert.equal(air.usage().connections, bluetooth === "off" ? 0 : 1);
 
       await time.settle(link.connect(ids[0]).then(link.needWifi));
       await time.settle(link.takePhoto());

@@ -5,7 +5,7 @@ import { countOf } from "../../utils/format";
 
 /** Signing out erases the account's records from the phone, so it asks if any are only here. */
 export default function useSignOut() {
-  const { accounts, cloud, mountPhotos } = useServices();
+  const { accounts, cloud, link, mountPhotos } = useServices();
   const confirm = useConfirm();
 
   function describeUnsent() {
@@ -31,6 +31,8 @@ export default function useSignOut() {
   return useAction(async () => {
     const unsent = describeUnsent();
     if (unsent && !(await mayLose(unsent))) return;
+    // The server cannot be told from a camera's hotspot.
+    await link.disconnect();
     await accounts.signOut().finally(mountPhotos.erase);
   });
 }

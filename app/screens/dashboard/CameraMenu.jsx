@@ -6,6 +6,7 @@ import Section from "../../components/Section";
 import Sheet from "../../components/Sheet";
 import Spinner from "../../components/Spinner";
 import useLeaveCamera from "../../hooks/useLeaveCamera";
+import styles from "./CameraMenu.styles";
 import EditCameraSheet from "./EditCameraSheet";
 import useRemoveCamera from "./useRemoveCamera";
 
@@ -21,7 +22,7 @@ export default function CameraMenu({ camera, link }) {
   };
   const mayRemove = can(camera.role, "remove");
 
-  if (remove.busy) return <Spinner />;
+  if (remove.busy) return <Spinner style={styles.spinner} />;
   return (
     <>
       <IconButton

@@ -1,7 +1,6 @@
 import { can } from "@gloaming/modules/rules";
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useEffectEvent } from "react";
-import Button from "../../components/Button";
 import CaptureBar from "../../components/CaptureBar";
 import ClockWarning from "../../components/ClockWarning";
 import RefusedEdits from "../../components/RefusedEdits";
@@ -11,6 +10,7 @@ import useCamera from "../../hooks/useCamera";
 import useCameraLink from "../../hooks/useCameraLink";
 import CameraMenu from "./CameraMenu";
 import CameraRows from "./CameraRows";
+import ConnectButton from "./ConnectButton";
 import Hero from "./Hero";
 import LinkProblem from "./LinkProblem";
 import StatusTiles from "./StatusTiles";
@@ -23,12 +23,7 @@ function footerFor(camera, link) {
   return (
     <>
       <LinkProblem error={link.error} role={camera.role} />
-      <Button
-        icon="link"
-        label={link.connecting ? "Finding the camera…" : "Connect"}
-        busy={link.connecting}
-        onPress={link.connect}
-      />
+      <ConnectButton cameraId={camera.id} link={link} />
     </>
   );
 }

@@ -39,33 +39,39 @@ export default function Hero({ cameraId, link, status }) {
   return (
     <View style={styles.hero}>
       <LatestThumbnail large cameraId={cameraId} style={styles.picture} />
-      <View style={styles.top}>
-        <Chip
-          tone={link.connected ? "accent" : "secondary"}
-          {...describeLink(link)}
-        />
-      </View>
-      {hasUnseenPicture && link.wifi === "off" && !link.wifiError && (
-        <Button
-          compact
-          icon="wifi"
-          label="Show latest picture"
-          style={styles.centred}
-          onPress={link.connectWifi}
-        />
-      )}
-      <View style={styles.edge}>
-        <Button
-          compact
-          variant="outline"
-          icon="play"
-          label="Live view"
-          style={styles.overPicture}
-          onPress={() => navigation.navigate("LiveView", { cameraId })}
-        />
-        {status && (
-          <RecordingChip recording={status.recording} isLive={link.connected} />
+      <View style={styles.strut} />
+      <View style={styles.overlay}>
+        <View style={styles.top}>
+          <Chip
+            tone={link.connected ? "accent" : "secondary"}
+            {...describeLink(link)}
+          />
+        </View>
+        {hasUnseenPicture && link.wifi === "off" && !link.wifiError && (
+          <Button
+            compact
+            icon="wifi"
+            label="Show latest picture"
+            style={styles.centred}
+            onPress={link.connectWifi}
+          />
         )}
+        <View style={styles.edge}>
+          <Button
+            compact
+            variant="outline"
+            icon="play"
+            label="Live view"
+            style={styles.overPicture}
+            onPress={() => navigation.navigate("LiveView", { cameraId })}
+          />
+          {status && (
+            <RecordingChip
+              recording={status.recording}
+              isLive={link.connected}
+            />
+          )}
+        </View>
       </View>
     </View>
   );

@@ -2,8 +2,12 @@ import { StyleSheet } from "react-native";
 import { colors, radii, spacing, TAP_SIZE } from "../../theme";
 
 export default StyleSheet.create({
-  hero: {
-    aspectRatio: 1.72,
+  hero: { flexDirection: "row" },
+  // Gives the picture its shape as a least height, which large text may outgrow.
+  strut: { paddingTop: "58%" },
+  overlay: {
+    flex: 1,
+    gap: spacing.tiny,
     justifyContent: "space-between",
     padding: spacing.small,
   },

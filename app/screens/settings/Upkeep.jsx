@@ -34,15 +34,19 @@ function TimeSyncRow({ cameraId }) {
   );
 }
 
+function describeWifi({ wifiMode, wifiSsid, address }) {
+  if (wifiMode === "hotspot") return "Its own hotspot";
+  return address ? `Joins ${wifiSsid}` : `Could not join ${wifiSsid}`;
+}
+
 function WifiRow({ camera }) {
   const [isOpen, setIsOpen] = useState(false);
-  const isOnNetwork = camera.wifiMode === "network";
   return (
     <>
       <Row
         icon="wifi-outline"
         label="Camera WiFi"
-        detail={isOnNetwork ? `Joins ${camera.wifiSsid}` : "Its own hotspot"}
+        detail={describeWifi(camera)}
         onPress={() => setIsOpen(true)}
       />
       <ChangeWifiSheet

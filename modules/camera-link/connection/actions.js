@@ -32,12 +32,9 @@ export function createActions(session) {
 
   /** Resolves with whether the camera is known to be unclaimed now. */
   async function clearClaim() {
+    const unclaim = (deadline) => control.unclaim({ signal: deadline.signal });
     try {
-      await withDeadline(
-        CLEAR_LIMIT_MS,
-        (deadline) => control.unclaim({ signal: deadline.signal }),
-        { signal },
-      );
+      await withDeadline(CLEAR_LIMIT_MS, unclaim, { signal });
       return true;
     } catch (error) {
       // The answer to a repeat, when the first try worked but its reply was lost.

@@ -4,9 +4,9 @@ import { withSighting } from "./nearby.js";
 import { createSteps } from "./steps.js";
 
 /** One go at pairing, on a new Bluetooth client with nothing cached. */
-export function createAttempt(parts, { store, previousEnded, retry }) {
+export function createAttempt(parts, { store, inTurn, retry }) {
   const { radio, leaveCamera } = parts;
-  const steps = createSteps({ store, previousEnded, onFailed });
+  const steps = createSteps({ store, inTurn, onFailed });
   const { signal, publish } = steps;
   let stopScan = null;
   let enrolment = null;
@@ -77,7 +77,7 @@ export function createAttempt(parts, { store, previousEnded, retry }) {
       return { hasWifi: true };
     });
 
-  const end = () => steps.end(enrolment?.close);
+  const end = () => steps.end(() => enrolment?.close());
 
   /** Needs no camera, so a failure is the form's to show and the session stays put. */
   async function finish(details) {
@@ -93,6 +93,6 @@ export function createAttempt(parts, { store, previousEnded, retry }) {
     submitWifi,
     finish,
     end,
-    abandon: () => steps.end(enrolment?.abandon),
+    abandon: () => steps.end(() => enrolment?.abandon()),
   };
 }

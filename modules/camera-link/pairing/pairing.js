@@ -1,3 +1,4 @@
+import pLimit from "p-limit";
 import { createStore } from "zustand/vanilla";
 import { createAttempt } from "./attempt.js";
 
@@ -29,12 +30,14 @@ export function createPairing(parts) {
     attempt: 0,
     failures: 0,
   }));
+  // Shared, so that an attempt's first step waits for the last one's clean-up.
+  const inTurn = pLimit(1);
   let attempt = null;
 
   /** Also Retry: only the count of failures outlives an attempt. */
   function start() {
-    const previousEnded = attempt?.end();
-    attempt = createAttempt(parts, { store, previousEnded, retry: start });
+    attempt?.end();
+    attempt = createAttempt(parts, { store, inTurn, retry: start });
     store.setState((session) => ({
       ...FRESH_ATTEMPT,
       attempt: session.attempt + 1,

@@ -10,19 +10,12 @@ const MISTAKES = new Set([
 ]);
 
 /** Runs an attempt's steps in turn. Once it has ended, they change nothing. */
-export function createSteps({ store, previousEnded, onFailed }) {
+export function createSteps({ store, inTurn, onFailed }) {
   const lifetime = new AbortController();
   const { signal } = lifetime;
-  let working = Promise.resolve(previousEnded);
 
   function publish(changes) {
     if (!signal.aborted) store.setState(changes);
-  }
-
-  function inTurn(work) {
-    const outcome = working.then(work);
-    working = outcome.catch(ignore);
-    return outcome;
   }
 
   async function take(step) {
@@ -46,7 +39,7 @@ export function createSteps({ store, previousEnded, onFailed }) {
   /** Runs a step only while the session is waiting for it, so a double tap is harmless. */
   function answer(expectedState, step) {
     const { state, busy } = store.getState();
-    return state === expectedState && !busy ? run(step) : working;
+    return state === expectedState && !busy ? run(step) : inTurn(ignore);
   }
 
   function end(cleanUp) {

@@ -1,3 +1,4 @@
+import pLimit from "p-limit";
 import { createStore } from "zustand/vanilla";
 import { settingsSchema } from "../../rules/index.js";
 import { isConnected, stateFor } from "../connection/state.js";
@@ -15,7 +16,7 @@ export function createSettingsEditor({ link, cloud, cameraId }) {
     error: null,
   }));
   const { getState, setState } = store;
-  let lastTurn = Promise.resolve();
+  const queue = pLimit(1);
 
   const snapshotIn = ({ rows }) => rows.settings.get(cameraId);
 
@@ -41,8 +42,7 @@ export function createSettingsEditor({ link, cloud, cameraId }) {
       if (!cameraStatus()) throw failure("notConnected");
       await work(link.camera().settings);
     }
-    lastTurn = lastTurn.then(run).catch((error) => setState({ error }));
-    return lastTurn;
+    return queue(run).catch((error) => setState({ error }));
   }
 
   async function read(settings) {

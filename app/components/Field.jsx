@@ -3,13 +3,17 @@ import { TextInput, View } from "react-native";
 import { colors } from "../theme";
 import styles from "./Field.styles";
 import FieldError from "./FieldError";
+import Icon from "./Icon";
 import IconButton from "./IconButton";
 import Text from "./Text";
 
 const AS_TYPED = { autoCapitalize: "none", autoCorrect: false };
+// iOS lifts a multiline field above the keyboard only if it grows and does not scroll.
+const GROWING = { scrollEnabled: false };
 
 export default function Field({
   label,
+  icon,
   error,
   hint,
   secret = false,
@@ -30,6 +34,7 @@ export default function Field({
           Boolean(error) && styles.invalid,
         ]}
       >
+        {icon && <Icon name={icon} tone="secondary" style={styles.icon} />}
         <TextInput
           aria-label={label}
           aria-invalid={Boolean(error)}
@@ -44,6 +49,7 @@ export default function Field({
           }}
           style={[styles.input, input.multiline && styles.multiline]}
           {...(secret && AS_TYPED)}
+          {...(input.multiline && GROWING)}
           {...input}
         />
         {secret && (

@@ -13,6 +13,7 @@ export default StyleSheet.create({
   },
   focused: { borderColor: colors.accent },
   invalid: { borderColor: colors.danger },
+  icon: { marginLeft: spacing.gutter, marginRight: -spacing.tiny },
   input: {
     flex: 1,
     minWidth: 0,

@@ -1,10 +1,9 @@
 import { FlatList } from "react-native";
-import Field from "../../components/Field";
 import Pill from "../../components/Pill";
+import SearchField from "../../components/SearchField";
 import styles from "./CameraFilters.styles";
 
 const ALL_SITES = { name: "All sites" };
-const CAMERAS_WORTH_SEARCHING = 8;
 const PILLS_ON_SCREEN = 5;
 
 export default function CameraFilters({ filter }) {
@@ -12,19 +11,17 @@ export default function CameraFilters({ filter }) {
 
   return (
     <>
-      {(total >= CAMERAS_WORTH_SEARCHING || search !== "") && (
-        <Field
-          aria-label="Search cameras"
-          placeholder="Search by name, site or serial"
-          inputMode="search"
-          autoCorrect={false}
-          clearButtonMode="while-editing"
-          value={search}
-          onChangeText={setSearch}
-        />
-      )}
+      <SearchField
+        label="Search cameras"
+        placeholder="Name, site or serial"
+        total={total}
+        value={search}
+        onChangeText={setSearch}
+      />
       {total > 0 && sites.length > 0 && (
         <FlatList
+          // The row starts afresh when another site is brought to its front.
+          key={sites[0].id}
           horizontal
           style={styles.sites}
           contentContainerStyle={styles.pills}

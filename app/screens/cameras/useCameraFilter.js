@@ -2,9 +2,20 @@ import { useNavigation, useRoute } from "@react-navigation/native";
 import { useMemo, useState } from "react";
 import useCameras from "../../hooks/useCameras";
 import useSites from "../../hooks/useSites";
-import { filterCameras } from "./filterCameras";
+import { searchIn } from "../../utils/search";
 
-/** The site is a route parameter, so that Sites can open the list on one. */
+const onSite = (cameras, siteId) =>
+  siteId ? cameras.filter((camera) => camera.siteId === siteId) : cameras;
+
+const startingWith = (sites, firstId) => [
+  ...sites.filter(({ id }) => id === firstId),
+  ...sites.filter(({ id }) => id !== firstId),
+];
+
+/**
+ * The site is a route parameter, so that Sites can open the list on one.
+ * It also passes `firstSiteId`, which keeps that site's pill in sight.
+ */
 export default function useCameraFilter() {
   const navigation = useNavigation();
   const { params } = useRoute();
@@ -16,14 +27,14 @@ export default function useCameraFilter() {
   // The chosen site may have been deleted on another device.
   const siteId = sites.find(({ id }) => id === params?.siteId)?.id;
   const cameras = useMemo(
-    () => filterCameras(all, { siteId, search }),
+    () => searchIn(onSite(all, siteId), search),
     [all, siteId, search],
   );
 
   return {
     cameras,
     total: all.length,
-    sites,
+    sites: startingWith(sites, params?.firstSiteId),
     siteId,
     chooseSite,
     search,

@@ -21,7 +21,12 @@ export default function SiteCard({ site, onMenu }) {
         label={site.name}
         detail={describe(site)}
         right={null}
-        onPress={() => navigation.navigate("Cameras", { siteId: site.id })}
+        onPress={() =>
+          navigation.navigate("Cameras", {
+            siteId: site.id,
+            firstSiteId: site.id,
+          })
+        }
         style={styles.site}
       />
       {site.mine && (

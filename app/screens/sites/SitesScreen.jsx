@@ -5,15 +5,30 @@ import EmptyState from "../../components/EmptyState";
 import OfflineNotice from "../../components/OfflineNotice";
 import RefusedEdits from "../../components/RefusedEdits";
 import Screen from "../../components/Screen";
+import SearchField from "../../components/SearchField";
 import useSites from "../../hooks/useSites";
+import { searchIn } from "../../utils/search";
 import SiteCard from "./SiteCard";
 import SiteMenu from "./SiteMenu";
 import SiteSheet from "./SiteSheet";
 
 const NEW_SITE = { id: null, name: "" };
 
+const NO_SITES = {
+  icon: "map-outline",
+  title: "No sites yet",
+  message:
+    "A site groups the cameras in one place, such as a garden or a wood.",
+};
+const NO_MATCHES = {
+  icon: "search-outline",
+  title: "No sites match",
+  message: "Try other words.",
+};
+
 export default function SitesScreen() {
   const sites = useSites();
+  const [search, setSearch] = useState("");
   const [edited, setEdited] = useState(null);
   const [menuId, setMenuId] = useState(null);
   const inMenu = sites.find(({ id }) => id === menuId);
@@ -34,31 +49,29 @@ export default function SitesScreen() {
       <Screen
         large
         title="Sites"
-        scroll={isEmpty}
+        scroll={false}
         right={!isEmpty && <Button compact variant="outline" {...add} />}
       >
-        {isEmpty ? (
-          <>
-            <RefusedEdits kinds={["site"]} />
-            <EmptyState
-              icon="map-outline"
-              title="No sites yet"
-              message="A site groups the cameras in one place, such as a garden or a wood."
-            >
-              <Button {...add} />
+        <CardList
+          records={searchIn(sites, search)}
+          renderCard={(site) => (
+            <SiteCard site={site} onMenu={() => setMenuId(site.id)} />
+          )}
+          empty={
+            <EmptyState {...(isEmpty ? NO_SITES : NO_MATCHES)}>
+              {isEmpty && <Button {...add} />}
             </EmptyState>
-          </>
-        ) : (
-          <CardList
-            records={sites}
-            renderCard={(site) => (
-              <SiteCard site={site} onMenu={() => setMenuId(site.id)} />
-            )}
-          >
-            <OfflineNotice consequence="Your changes are kept, and sent later." />
-            <RefusedEdits kinds={["site"]} />
-          </CardList>
-        )}
+          }
+        >
+          <OfflineNotice consequence="Your changes are kept, and sent later." />
+          <RefusedEdits kinds={["site"]} />
+          <SearchField
+            label="Search sites"
+            total={sites.length}
+            value={search}
+            onChangeText={setSearch}
+          />
+        </CardList>
       </Screen>
       {inMenu && (
         <SiteMenu

@@ -2,5 +2,5 @@ import { StyleSheet } from "react-native";
 import { spacing } from "../theme";
 
 export default StyleSheet.create({
-  site: { gap: spacing.gap },
+  picker: { gap: spacing.gap },
 });

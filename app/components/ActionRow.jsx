@@ -9,7 +9,6 @@ export default function ActionRow({ action, actionLabel, ...row }) {
     <>
       <Row
         {...row}
-        style={styles.row}
         right={
           <Button
             compact
@@ -18,6 +17,7 @@ export default function ActionRow({ action, actionLabel, ...row }) {
             aria-label={`${actionLabel} ${row.label}`}
             busy={action.busy}
             onPress={action.run}
+            style={styles.button}
           />
         }
       />

@@ -2,6 +2,6 @@ import { StyleSheet } from "react-native";
 import { spacing } from "../theme";
 
 export default StyleSheet.create({
-  row: { paddingRight: 0 },
+  button: { marginRight: -spacing.gutter },
   error: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.small },
 });

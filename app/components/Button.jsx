@@ -9,6 +9,7 @@ const TONES = {
   outline: "accent",
   plain: "accent",
   danger: "danger",
+  resting: "text",
 };
 
 export default function Button({
@@ -21,12 +22,15 @@ export default function Button({
   style,
   ...props
 }) {
-  const tone = TONES[variant];
+  // Amber marks what to do next, so a main button that cannot be pressed goes grey.
+  const isInactive = disabled || busy;
+  const look = variant === "primary" && isInactive ? "resting" : variant;
+  const tone = TONES[look];
   return (
     <Touchable
       aria-busy={busy}
-      disabled={disabled || busy}
-      style={[styles.button, styles[variant], compact && styles.compact, style]}
+      disabled={isInactive}
+      style={[styles.button, styles[look], compact && styles.compact, style]}
       {...props}
     >
       {busy && <Spinner tone={tone} />}

@@ -14,6 +14,7 @@ export default StyleSheet.create({
   },
   compact: { minHeight: TAP_SIZE, paddingHorizontal: spacing.gutter },
   primary: { backgroundColor: colors.accent },
+  resting: { backgroundColor: colors.raised },
   outline: {
     backgroundColor: colors.accentWash,
     borderColor: colors.accent,

@@ -23,20 +23,20 @@ export default function Row({
   return (
     <Frame style={[styles.row, style]} {...props}>
       {icon && <Icon name={icon} size={22} tone={tone} />}
-      <View style={styles.words}>
-        <View style={styles.line}>
-          <Text tone={tone} style={styles.text}>
-            {label}
-          </Text>
+      <View style={styles.body}>
+        <View style={styles.words}>
+          <View style={styles.text}>
+            <Text tone={tone}>{label}</Text>
+            {Boolean(detail) && <Text variant="secondary">{detail}</Text>}
+          </View>
           {Boolean(value) && (
             <Text variant="secondary" tone={valueTone} style={styles.text}>
               {value}
             </Text>
           )}
         </View>
-        {Boolean(detail) && <Text variant="secondary">{detail}</Text>}
+        {right === undefined ? chevron : right}
       </View>
-      {right === undefined ? chevron : right}
     </Frame>
   );
 }

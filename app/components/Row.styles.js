@@ -10,9 +10,19 @@ export default StyleSheet.create({
     paddingHorizontal: spacing.gutter,
     paddingVertical: spacing.small,
   },
-  words: { flex: 1, gap: 2 },
+  // A wide control drops below the words before they get narrower than their basis.
+  body: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "flex-end",
+    columnGap: spacing.small,
+  },
   // A value that does not fit beside its label drops below it.
-  line: {
+  words: {
+    flexGrow: 1,
+    flexBasis: 140,
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",

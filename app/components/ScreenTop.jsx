@@ -6,10 +6,13 @@ import IconButton from "./IconButton";
 import styles from "./ScreenTop.styles";
 import Text from "./Text";
 
+// Titles never scroll away, so the largest text sizes would leave no room for the screen.
+const TITLE = { numberOfLines: 2, maxFontSizeMultiplier: 1.3 };
+
 function PageTitle({ title, right }) {
   return (
     <View style={styles.page}>
-      <Text role="heading" variant="title">
+      <Text role="heading" variant="title" {...TITLE}>
         {title}
       </Text>
       {right}
@@ -35,13 +38,13 @@ function Bar({ title, subtitle, right, onBack }) {
         <Text
           role="heading"
           variant="heading"
-          numberOfLines={2}
+          {...TITLE}
           style={styles.centred}
         >
           {title}
         </Text>
         {Boolean(subtitle) && (
-          <Text variant="secondary" numberOfLines={2} style={styles.centred}>
+          <Text variant="secondary" {...TITLE} style={styles.centred}>
             {subtitle}
           </Text>
         )}

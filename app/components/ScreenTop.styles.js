@@ -7,6 +7,7 @@ export default StyleSheet.create({
     minHeight: 66,
     flexDirection: "row",
     flexWrap: "wrap",
+    alignContent: "center",
     alignItems: "center",
     justifyContent: "space-between",
     gap: spacing.tiny,
@@ -20,7 +21,7 @@ export default StyleSheet.create({
     alignItems: "center",
     paddingHorizontal: spacing.tiny,
   },
-  titles: { flex: 1 },
+  titles: { flex: 1, paddingVertical: spacing.gap },
   centred: { textAlign: "center" },
   end: {
     minWidth: TAP_SIZE,

@@ -2,6 +2,8 @@ import { Pressable } from "react-native";
 import styles from "./Touchable.styles";
 
 export default function Touchable({ style, disabled, ...props }) {
+  // A busy control stays bright, since its words say what is happening.
+  const isDimmed = disabled && !props["aria-busy"];
   return (
     <Pressable
       role="button"
@@ -9,7 +11,7 @@ export default function Touchable({ style, disabled, ...props }) {
       style={({ pressed }) => [
         style,
         pressed && styles.pressed,
-        disabled && styles.disabled,
+        isDimmed && styles.disabled,
       ]}
       {...props}
     />

@@ -33,7 +33,9 @@ export default function SignInScreen({ accounts, expiredEmail }) {
         <Text role="heading" variant="title">
           Gloaming
         </Text>
-        <Text tone="secondary">See who comes by at dusk.</Text>
+        <Text tone="secondary" style={styles.motto}>
+          See who comes by at dusk.
+        </Text>
       </View>
       <View style={styles.form}>
         <Text role="heading" aria-level={2} variant="display">

@@ -11,6 +11,7 @@ export default StyleSheet.create({
     paddingVertical: spacing.large,
   },
   logo: { ...glow, marginBottom: spacing.gutter, borderRadius: 30 },
+  motto: { textAlign: "center" },
   form: {
     width: "100%",
     maxWidth: 420,

@@ -23,7 +23,7 @@ function CameraCard({ camera, now }) {
       <LatestThumbnail cameraId={camera.id} style={styles.picture} />
       <View style={styles.summary}>
         <View style={styles.top}>
-          <Text variant="heading" numberOfLines={3} style={styles.name}>
+          <Text variant="heading" style={styles.name}>
             {camera.name}
           </Text>
           <Badge label={capitalise(camera.role)} />

@@ -17,6 +17,13 @@ export default StyleSheet.create({
     borderRadius: radii.thumbnail,
   },
   summary: { flex: 1, gap: spacing.tiny },
-  top: { flexDirection: "row", alignItems: "flex-start", gap: spacing.gap },
-  name: { flex: 1 },
+  // The badge drops below a name that needs the whole width.
+  top: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    gap: spacing.tiny,
+  },
+  name: { maxWidth: "100%" },
 });

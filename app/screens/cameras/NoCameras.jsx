@@ -1,9 +1,13 @@
+import { useNavigation } from "@react-navigation/native";
 import Button from "../../components/Button";
 import EmptyState from "../../components/EmptyState";
 import useCloud from "../../hooks/useCloud";
+import useUser from "../../hooks/useUser";
 
 /** Why the list is empty: a filter, a first sync that has not ended, or no cameras. */
 export default function NoCameras({ filter, onAdd }) {
+  const navigation = useNavigation();
+  const { emailProven } = useUser();
   const { phase, lastSyncAt } = useCloud((cloud) => cloud.status);
 
   if (filter.total > 0) {
@@ -37,6 +41,15 @@ export default function NoCameras({ filter, onAdd }) {
       }
     >
       <Button icon="add" label="Add camera" onPress={onAdd} />
+      {/* No banner can tell of an invitation until the address is proven. */}
+      {!emailProven && (
+        <Button
+          compact
+          variant="plain"
+          label="I was invited to one"
+          onPress={() => navigation.navigate("Invitations")}
+        />
+      )}
     </EmptyState>
   );
 }

@@ -2,6 +2,7 @@ import { inviteForm } from "@gloaming/modules/rules";
 import { useController } from "react-hook-form";
 import FormSheet from "../../components/FormSheet";
 import Notice from "../../components/Notice";
+import OfflineNotice from "../../components/OfflineNotice";
 import useSchemaForm from "../../hooks/useSchemaForm";
 import useServices from "../../hooks/useServices";
 import { succeed } from "../../utils/haptics";
@@ -30,6 +31,7 @@ export default function InviteSheet({ cameraId, onClose }) {
       onSubmit={send}
       onClose={onClose}
     >
+      <OfflineNotice consequence="Inviting needs the internet." />
       <EmailField
         autoFocus
         control={form.control}

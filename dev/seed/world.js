@@ -1,7 +1,7 @@
 import { existsSync } from "node:fs";
 import { readFile, writeFile } from "node:fs/promises";
 import { join } from "node:path";
-import { subDays } from "date-fns";
+import { subDays } from "date-fns/subDays";
 import { invite, share } from "../../test/support/accounts.js";
 import { edit, newPlacement, newSite } from "../../test/support/edits.js";
 import { readFolderCard } from "../camera/index.js";
@@ -14,31 +14,32 @@ import {
   UNPAIRED_CAMERAS,
 } from "./plan.js";
 
-async function findRecord(account, kind, isWanted) {
+const SEED_DEVICE = { name: "Old phone" };
+
+async function recordsOf(account, kind) {
   const rows = await account.pull();
-  return [...rows[kind].values()].find(isWanted);
+  return [...rows[kind].values()];
 }
 
 /** The seed keeps one device: signing it out would leave every camera a revocation to deliver. */
 async function introduce(account, displayName) {
-  const user = await findRecord(
-    account,
-    "user",
-    ({ id }) => id === account.userId,
-  );
-  await pushEdits(
-    account,
-    edit("device.update", account.deviceId, { name: "Old phone" }),
-  );
-  if (user.displayName) return;
-  await pushEdits(
-    account,
-    edit("user.update", user.id, { displayName }, user.version),
-  );
+  const { userId, deviceId } = account;
+  const rows = await account.pull();
+  const user = rows.user.get(userId);
+  if (rows.device.get(deviceId).name !== SEED_DEVICE.name) {
+    await pushEdits(account, edit("device.update", deviceId, SEED_DEVICE));
+  }
+  if (!user.displayName) {
+    await pushEdits(
+      account,
+      edit("user.update", userId, { displayName }, user.version),
+    );
+  }
 }
 
 async function ensureSite(owner, name) {
-  const site = await findRecord(owner, "site", (row) => row.name === name);
+  const sites = await recordsOf(owner, "site");
+  const site = sites.find((row) => row.name === name);
   if (site) return site.id;
   const adding = newSite({ name });
   await pushEdits(owner, adding);
@@ -69,13 +70,14 @@ async function setUp(accounts, camera, plan) {
  * The database and the cameras' files can each be lost, or changed by another
  * clone; then the camera is claimed again. What the user did to it stays.
  */
-async function ensureCamera(stack, accounts, plan, isKnownDatabase) {
+async function ensureCamera(
+  stack,
+  accounts,
+  plan,
+  { records, isKnownDatabase },
+) {
   const camera = await stack.farm.add({ ...plan.camera, note: plan.name });
-  const record = await findRecord(
-    accounts.owner,
-    "camera",
-    ({ serial }) => serial === camera.serial,
-  );
+  const record = records.find(({ serial }) => serial === camera.serial);
   const isOutbid = record?.claimNumber > camera.describe().claimNumber;
   if (isKnownDatabase && !isOutbid) return;
   if (record) await register(accounts.owner, camera, record);
@@ -109,8 +111,9 @@ export async function seed(stack, { cardDir } = {}) {
     await introduce(accounts[role], DISPLAY_NAMES[role]);
   }
   const isKnownDatabase = lastRun.owner?.userId === accounts.owner.userId;
+  const records = await recordsOf(accounts.owner, "camera");
   for (const plan of PAIRED_CAMERAS) {
-    await ensureCamera(stack, accounts, plan, isKnownDatabase);
+    await ensureCamera(stack, accounts, plan, { records, isKnownDatabase });
   }
   for (const options of UNPAIRED_CAMERAS) {
     const camera = await stack.farm.add(options);

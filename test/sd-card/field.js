@@ -20,17 +20,15 @@ const whileAlive = (life, service) =>
   mapValues(service, (call) => async (...args) => {
     life.callsLeft -= 1;
     if (life.callsLeft < 0) throw new Error("The app has been killed.");
+    life.callsToError -= 1;
+    if (life.callsToError === -1) throw new Error("Input/output error");
     return call(...args);
   });
 
 async function openField(options) {
-  const cameras = [createCamera(options), createCamera({ card: null })];
+  const cameras = [createCamera(options)];
   const handset = await phoneInTheField({ air: createAir(cameras) });
   const { phone, cloud, link } = handset;
-  const ids = [
-    await adopt(cloud, cameras[0], options.role),
-    await adopt(cloud, cameras[1]),
-  ];
   const disk = new Map();
   const files = createFiles(phone, createMemoryDisk(disk));
   const album = [];
@@ -43,9 +41,7 @@ async function openField(options) {
   const field = {
     ...handset,
     camera: cameras[0],
-    cameraId: ids[0],
-    otherCamera: cameras[1],
-    otherCameraId: ids[1],
+    cameraId: await adopt(cloud, cameras[0], options.role),
     disk,
     files,
     album,
@@ -57,8 +53,15 @@ async function openField(options) {
       return field.sdCard.downloads;
     },
 
+    /** A second camera of the same owner, with `card` in it. */
+    async addCamera(card) {
+      const camera = createCamera({ card });
+      cameras.push(camera);
+      return { camera, cameraId: await adopt(cloud, camera) };
+    },
+
     async launch() {
-      life = { callsLeft: Infinity };
+      life = { callsLeft: Infinity, callsToError: Infinity };
       const platform = {
         ...handset.platform,
         crypto: { sha256 },
@@ -81,6 +84,10 @@ async function openField(options) {
     /** The app dies after that many more calls to the file system or the gallery. */
     dieAfter(calls) {
       life.callsLeft = Math.min(life.callsLeft, calls);
+    },
+
+    failOnceAfter(calls) {
+      life.callsToError = calls;
     },
 
     async killAndLaunch() {

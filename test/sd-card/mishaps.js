@@ -19,8 +19,9 @@ const pickSome = (list, number) =>
 /** A user's action may be refused, but only in plain words. */
 const attempt = (action) =>
   action.catch((error) => {
-    if (error.name !== "Failure" || error.cause instanceof TypeError)
-      throw error;
+    const hidesBug =
+      error.code === "phoneStorage" && error.cause instanceof TypeError;
+    if (error.name !== "Failure" || hidesBug) throw error;
   });
 
 /** Each takes the field, with its two `cards`, and a number to choose by. */
@@ -43,6 +44,7 @@ export const MISHAPS = {
     await sleep(500);
     await field.killAndLaunch();
   },
+  storageError: (field, number) => field.failOnceAfter(number % 16),
   fillPhone: ({ phone }, number) =>
     phone.set({ freeBytes: pickOne([0, 1e9, 1e9], number) }),
   changePermission: ({ phone }, number) =>
@@ -67,11 +69,21 @@ export const MISHAPS = {
   cancel: ({ downloads, cameraId }) => downloads.cancel(cameraId),
   saveNew: (field) => attempt(field.queueAll()),
 
-  moveToGallery({ sdCard: { saved }, movedByUser }, number) {
-    const copies = pickSome(saved.store.getState().kept, number);
-    copies.forEach(({ savedName }) => movedByUser.add(savedName));
-    return attempt(saved.moveToGallery(copies));
+  purgeCache: ({ files }) => files.removeFolder("cache"),
+  async openInFull(field, number) {
+    const file = pickOne((await field.look()).files, number);
+    if (file) await attempt(field.sdCard.original(field.cameraId, file));
   },
+
+  async moveToGallery({ sdCard: { saved }, warnedOf }, number) {
+    const copies = pickSome(saved.store.getState().kept, number);
+    const outcome = await attempt(saved.moveToGallery(copies));
+    for (const { file, code } of outcome?.failed ?? []) {
+      if (code === "mayBeInGallery") warnedOf.add(file.savedName);
+    }
+  },
+  deleteKept: ({ sdCard: { saved } }, number) =>
+    attempt(saved.remove(pickSome(saved.store.getState().kept, number))),
 
   // It asks for every file, so the module alone stands between the user and a loss.
   async freeUp(field) {

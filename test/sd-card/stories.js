@@ -53,11 +53,9 @@ function watchDeletes(field, card, verdicts) {
   };
 }
 
-async function assertMarksAreTrue(field, card) {
-  const { files, storageId } = await field.look();
-  assert.equal(files.length, card.files.length);
+async function assertMarksAreTrue(field, card, files) {
   const marked = files.filter(field.sdCard.saved.placeOf);
-  for (const { id } of marked) {
+  for (const { storageId, id } of marked) {
     assert.ok(
       await hasTrueCopy(field, card, storageId, card.find(id)),
       `file ${id} is marked saved`,
@@ -81,19 +79,18 @@ async function assertRecovers(field, card) {
   await field.connect();
   field.downloads.resume(field.cameraId);
   await untilQueueRests(field);
-  await assertMarksAreTrue(field, card);
+  const { files } = await field.look();
+  assert.equal(files.length, card.files.length);
+  await assertMarksAreTrue(field, card, files);
 
-  await field.queueAll();
+  await field.downloads.add(field.cameraId, files);
   await untilQueueRests(field);
-  assert.equal(
-    (await assertMarksAreTrue(field, card)).length,
-    card.files.length,
-  );
+  assert.deepEqual(await assertMarksAreTrue(field, card, files), files);
 }
 
 async function liveThrough({ cardSizes, steps }, field) {
   const deleteVerdicts = [];
-  field.movedByUser = new Set();
+  field.warnedOf = new Set();
   field.cards = cardSizes.map((list) =>
     field.camera.insertCard(plain({ files: list.map((size) => ({ size })) })),
   );
@@ -107,6 +104,7 @@ async function liveThrough({ cardSizes, steps }, field) {
   }
 
   field.camera.clearFaults();
+  field.failOnceAfter(Infinity);
   field.camera.tune({ firstByteMs: 0 });
   field.phone.set({ freeBytes: 1e9 });
   await field.link.disconnect();
@@ -116,10 +114,10 @@ async function liveThrough({ cardSizes, steps }, field) {
     (await Promise.all(deleteVerdicts)).every(Boolean),
     "an unsaved file was deleted",
   );
-  // A kill just as the gallery takes a file leaves it in the app too, where the user may move it again.
+  // A kill just as the gallery takes a file leaves it in the app too, and the user may insist on moving it.
   const names = field.album
     .map(({ name }) => name)
-    .filter((name) => !field.movedByUser.has(name));
+    .filter((name) => !field.warnedOf.has(name));
   assert.equal(new Set(names).size, names.length, "a file was saved twice");
 }
 

@@ -1,11 +1,22 @@
 import { createSecretKey, randomBytes } from "node:crypto";
 import jwt from "jsonwebtoken";
 import { signPass } from "../../../server/claims/tokens.js";
+import { cached } from "../cache.js";
 import { Refusal } from "./refusal.js";
 
 const UNCLAIMED = { claimKey: null, secret: null, revoked: [] };
 
 export const newClaimMemory = () => ({ claimNumber: 0, ...UNCLAIMED });
+
+// Every request carries the same pass, and no token expires.
+const verify = cached(100, (token, secret, audience) => {
+  try {
+    const key = createSecretKey(secret, "utf8");
+    return jwt.verify(token, key, { algorithms: ["HS256"], audience });
+  } catch {
+    return {};
+  }
+});
 
 /** Whose camera this is, and whose passes it honours. */
 export function createClaim(memory, { label, wifi }) {
@@ -18,21 +29,9 @@ export function createClaim(memory, { label, wifi }) {
   /** The token's contents, or null unless it was signed for this claim and use. */
   function read(token, use) {
     if (!memory.secret) return null;
-    try {
-      const contents = jwt.verify(
-        token,
-        createSecretKey(memory.secret, "utf8"),
-        {
-          algorithms: ["HS256"],
-          audience: label.serial,
-        },
-      );
-      const fits =
-        contents.use === use && contents.claim === memory.claimNumber;
-      return fits ? contents : null;
-    } catch {
-      return null;
-    }
+    const contents = verify(token, memory.secret, label.serial);
+    const fits = contents.use === use && contents.claim === memory.claimNumber;
+    return fits ? contents : null;
   }
 
   const isRevoked = ({ membership, device, after }) =>

@@ -8,12 +8,15 @@ export const createInProcessFetch =
   (url, init = {}) =>
     new Promise((resolve, reject) => {
       const response = new PassThrough({ highWaterMark: 1 });
-      response.writeHead = (status, headers) =>
+      const fail = () => reject(fetchFailure());
+      response.writeHead = (status, headers) => {
+        response.off("close", fail);
         resolve(
           new Response(ReadableStream.from(response), { status, headers }),
         );
+      };
       response.on("error", reject);
-      response.on("close", () => reject(fetchFailure()));
+      response.on("close", fail);
       if (init.signal) addAbortSignal(init.signal, response);
 
       const headers = Object.fromEntries(new Headers(init.headers));

@@ -1,5 +1,5 @@
 import sharp from "sharp";
-import { cached } from "./cache.js";
+import { cached } from "../cache.js";
 import { drawClip } from "./clip.js";
 import { infoStrip } from "./infoStrip.js";
 import { FRAMES_PER_LOOP } from "./liveAction.js";

@@ -1,7 +1,7 @@
 import sharp from "sharp";
 import { createRandom } from "../random.js";
 import { ANIMAL_BOUNDS, drawAnimal } from "./animals/index.js";
-import { cached } from "./cache.js";
+import { cached } from "../cache.js";
 import { paletteOf } from "./lights.js";
 import { vignette } from "./scenery/atmosphere.js";
 import { HABITATS } from "./scenery/index.js";

@@ -1,4 +1,4 @@
-import { formatDistanceStrict } from "date-fns";
+import { formatDistanceStrict } from "date-fns/formatDistanceStrict";
 
 const SECOND_MS = 1000;
 const MINUTE_MS = 60 * SECOND_MS;

@@ -1,9 +1,10 @@
 import { clamp } from "es-toolkit/math";
 import { untilAborted } from "../../transport/index.js";
 
-// The lead must outlast the camera's pause before it answers. A thumbnail may wait as long.
-const MIN_LEAD_MS = 200;
-const PAUSES_PER_LEAD = 3;
+// A block must outlast the camera's pause before it answers. A thumbnail may wait as long.
+const MIN_BLOCK_MS = 200;
+const PAUSES_PER_BLOCK = 3;
+const PAUSES_PER_LEAD = 1.5;
 const PAUSES_KEPT = 8;
 const MIN_BLOCK_BYTES = 128 * 1024;
 const MAX_BLOCK_BYTES = 4 * 1024 * 1024;
@@ -19,33 +20,40 @@ export function createPacer(speedometer) {
   const waiting = new Set();
   let bytesOnOrder = 0;
   let pausesMs = [];
-  let leadMs = MIN_LEAD_MS;
+  let pauseMs = MIN_BLOCK_MS / PAUSES_PER_BLOCK;
 
   // The shortest pause is the camera's own; longer ones include a wait for a connection.
   function notePause(ms) {
     pausesMs = [...pausesMs, ms].slice(-PAUSES_KEPT);
-    leadMs = Math.max(MIN_LEAD_MS, PAUSES_PER_LEAD * Math.min(...pausesMs));
+    pauseMs = Math.min(...pausesMs);
   }
 
-  const bytesIn = (ms) =>
-    clamp(
-      (speedometer.expected() * ms) / 1000,
-      MIN_BLOCK_BYTES,
-      MAX_BLOCK_BYTES,
+  const bytesIn = (ms) => (speedometer.expected() * ms) / 1000;
+
+  function blockBytes(factor = 1) {
+    const ms = Math.max(MIN_BLOCK_MS, PAUSES_PER_BLOCK * pauseMs) * factor;
+    return clamp(bytesIn(ms), MIN_BLOCK_BYTES, MAX_BLOCK_BYTES);
+  }
+
+  // A whole block's lead would set several small files off together.
+  const leadFor = (length) =>
+    Math.min(
+      blockBytes(),
+      Math.max(length, bytesIn(PAUSES_PER_LEAD * pauseMs)),
     );
 
   function admitWaiting() {
-    for (const admit of waiting) {
-      if (bytesOnOrder >= bytesIn(leadMs)) return;
-      waiting.delete(admit);
-      admit();
+    for (const next of waiting) {
+      if (bytesOnOrder >= leadFor(next.length)) return;
+      waiting.delete(next);
+      next.admit(place(next.length));
     }
   }
 
   /** Splits what is left of a file evenly, so that no request is spent on a sliver. */
   function blockLength(bytesLeft, connections) {
     const factor = connections > 1 ? 1 : LONE_CONNECTION_FACTOR;
-    const blocks = Math.round(bytesLeft / bytesIn(leadMs * factor));
+    const blocks = Math.round(bytesLeft / blockBytes(factor));
     return Math.ceil(bytesLeft / Math.max(1, blocks));
   }
 
@@ -70,17 +78,17 @@ export function createPacer(speedometer) {
 
   /** Resolves when it is time to ask for `length` bytes. The order must be closed. */
   async function order(length, signal) {
-    let admit;
+    const wish = { length };
     const admitted = new Promise((resolve) => {
-      admit = () => resolve(place(length));
+      wish.admit = resolve;
     });
-    waiting.add(admit);
+    waiting.add(wish);
     admitWaiting();
 
     try {
       return await untilAborted(admitted, signal);
     } catch (error) {
-      waiting.delete(admit);
+      waiting.delete(wish);
       admitted.then((placed) => placed.close());
       throw error;
     }

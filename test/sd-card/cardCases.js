@@ -44,11 +44,13 @@ fieldTest(
     await field.saveAll();
     await assertSavedOnce(field);
 
-    field.otherCamera.insertCard(plain({ files: [{ name, size, takenAtMs }] }));
-    await field.connect(field.otherCameraId);
-    await field.saveAll(field.otherCameraId);
+    const other = await field.addCamera(
+      plain({ files: [{ name, size, takenAtMs }] }),
+    );
+    await field.connect(other.cameraId);
+    await field.saveAll(other.cameraId);
 
-    await assertSavedOnce(field, field.otherCamera.card);
+    await assertSavedOnce(field, other.camera.card);
     assert.equal(new Set(field.album.map((copy) => copy.name)).size, 3);
   },
 );

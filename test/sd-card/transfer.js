@@ -104,6 +104,25 @@ fieldTest("one long file keeps the link full", ONE_VIDEO, async (field) => {
 });
 
 fieldTest(
+  "small files keep the link full",
+  {
+    card: plain({ files: 60, fileBytes: 90_000 }),
+    tuning: { bytesPerSecond: 1.5e6, firstByteMs: 60 },
+  },
+  async (field) => {
+    const { files } = await field.look();
+    const startedAt = Date.now();
+
+    await field.save(files);
+
+    assert.ok(
+      Date.now() - startedAt < 3750,
+      "virtual milliseconds for 3.6 s of bytes",
+    );
+  },
+);
+
+fieldTest(
   "a killed app resumes in the middle of a file",
   ONE_VIDEO,
   async (field) => {

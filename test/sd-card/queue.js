@@ -159,13 +159,14 @@ fieldTest(
   "connecting to another camera parks the batch",
   SLOW,
   async (field) => {
+    const other = await field.addCamera(null);
     await startSaving(field);
 
-    await field.connect(field.otherCameraId);
+    await field.connect(other.cameraId);
     await sleep(60_000);
 
     assert.equal((await field.untilPhase("waiting")).problem, null);
-    assert.equal(field.link.store.getState().cameraId, field.otherCameraId);
+    assert.equal(field.link.store.getState().cameraId, other.cameraId);
     await field.connect();
     await assertFinishes(field);
   },
@@ -194,12 +195,13 @@ fieldTest(
   async (field) => {
     await startSaving(field);
 
-    const card = field.otherCamera.insertCard(field.camera.ejectCard());
-    await field.connect(field.otherCameraId);
+    const card = field.camera.ejectCard();
+    const other = await field.addCamera(card);
+    await field.connect(other.cameraId);
 
     await assertFinishes(field, card);
-    const { files } = await field.look(field.otherCameraId);
-    assert.equal(await field.downloads.add(field.otherCameraId, files), 0);
+    const { files } = await field.look(other.cameraId);
+    assert.equal(await field.downloads.add(other.cameraId, files), 0);
   },
 );
 

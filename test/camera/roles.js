@@ -68,15 +68,21 @@ async function sharedCamera(t) {
   return { camera, command, passes, list, ...(await command("takePicture")) };
 }
 
+async function readyFor(name, t) {
+  const scene = await sharedCamera(t);
+  if (name === "stopCapture") await scene.command("startCapture");
+  return scene;
+}
+
 const clientOn = { bluetooth: overBluetooth, wifi: overWifi };
 
 for (const [name, allowed, links, parametersFor] of TABLE) {
   test(`${name} is for ${allowed.join(", ")} over ${links.join(" and ")}`, async (t) => {
+    let scene = null;
     for (const [link, who] of BOTH.flatMap((link) =>
       ANYONE.map((who) => [link, who]),
     )) {
-      const scene = await sharedCamera(t);
-      if (name === "stopCapture") await scene.command("startCapture");
+      scene ??= await readyFor(name, t);
       const before = scene.camera.describe();
 
       const client = await clientOn[link](scene.camera, scene.passes[who]);
@@ -89,6 +95,7 @@ for (const [name, allowed, links, parametersFor] of TABLE) {
         `${who} over ${link}`,
       );
       if (code) assert.deepEqual(scene.camera.describe(), before);
+      else scene = null;
     }
   });
 }

@@ -78,6 +78,17 @@ test("after a format, an old URL cannot reach the new file of that name", async 
   assert.equal((await get(old.fileUrl)).status, 409);
 });
 
+test("a URL with another size or time names no file", async (t) => {
+  const files = [{ size: 10, takenAtMs: 5500, drawn: false }];
+  const { list, get } = ownedCamera(t, { card: { files } });
+  const [{ fileUrl }] = (await list()).entries;
+  const statusOf = async (query) => (await get(`${fileUrl}?${query}`)).status;
+
+  assert.equal(await statusOf("size=10&time=5"), 200);
+  assert.equal(await statusOf("size=11&time=5"), 404);
+  assert.equal(await statusOf("size=10&time=6"), 404);
+});
+
 test("a range carries its digest, and yields to a stale If-Range", async (t) => {
   const { download } = await cameraWithFile(t, { size: 1000 });
   const whole = await bodyOf(download());

@@ -2,18 +2,14 @@ import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { use } from "react";
 import { KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import useOverflow from "../hooks/useOverflow";
 import styles from "./Screen.styles";
 import ScreenTop from "./ScreenTop";
 
 /** Keeps a screen clear of the notch, the home bar and the keyboard. */
-export default function Screen({
-  scroll = true,
-  refreshControl,
-  footer,
-  children,
-  ...top
-}) {
+export default function Screen({ scroll = true, footer, children, ...top }) {
   const insets = useSafeAreaInsets();
+  const { overflows, measuring } = useOverflow();
   const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
   const clearsHomeBar = !isAboveTabBar && (scroll || Boolean(footer));
   const safeArea = {
@@ -30,15 +26,19 @@ export default function Screen({
         {scroll ? (
           <ScrollView
             keyboardShouldPersistTaps="handled"
-            refreshControl={refreshControl}
             contentContainerStyle={styles.content}
+            {...measuring}
           >
             {children}
           </ScrollView>
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
-        {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
+        {Boolean(footer) && (
+          <View style={[styles.footer, scroll && overflows && styles.ruled]}>
+            {footer}
+          </View>
+        )}
       </View>
     </KeyboardAvoidingView>
   );

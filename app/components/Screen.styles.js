@@ -16,5 +16,9 @@ export default StyleSheet.create({
     gap: spacing.gap,
     paddingHorizontal: spacing.gutter,
     paddingVertical: spacing.small,
+    borderTopColor: colors.ground,
+    borderTopWidth: 1,
   },
+  // The line says that there is more to scroll to.
+  ruled: { borderTopColor: colors.line },
 });

@@ -48,6 +48,7 @@ test("a forgotten password is replaced with an emailed code", async ({
     "aria-invalid",
     "true",
   );
+  await expectAccessible(page);
 
   await button(page, "I forgot my password").click();
   await confirmByEmailedCode(page, stack.inbox);

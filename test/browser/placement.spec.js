@@ -64,6 +64,7 @@ test("acceptance 8: a saved placement shows its pin and code, and removes the ol
 
   await button(page, /^Oak by the stream.*Removed/).click();
   await expect(map(page)).toHaveAccessibleName(/51\.50721°\sN/);
+  await expectAccessible(page);
   expect(await openPlacementOf(owner)).toMatchObject(GPS);
   expect(
     (await owner.pull()).placement.get(placementId).removedAt,

@@ -42,6 +42,7 @@ test("acceptance 9: an invited viewer sees the camera, but no Settings or Sharin
 
   await expect(shown(guest, "Confirm your email")).toBeVisible();
   await expect(shown(guest, "Badger sett")).toBeHidden();
+  await expectAccessible(guest);
   await confirmByEmailedCode(guest, stack.inbox);
   await expect(button(guest, "Accept Badger sett")).toBeVisible();
   await expectAccessible(guest);
@@ -87,6 +88,7 @@ test("an invite is refused for a member, keeps its text offline, and can be revo
 
   await sendInvite(page, member.email.toUpperCase(), "Operator");
   await expect(page.getByRole("alert")).toContainText("already has access");
+  await expectAccessible(page);
 
   await set({ airplaneMode: true });
   await field(page, "Email").fill("wren@example.test");
@@ -145,8 +147,10 @@ test("on a camera's hotspot, Sharing offers the way back to the internet", async
   await button(page, "Back").click();
   await button(page, /^Sharing/).click();
 
-  await button(page, "Leave camera WiFi").click();
-  await expect(shown(page, "need the internet")).toBeHidden();
+  await expect(shown(page, "A camera's WiFi has no internet.")).toBeVisible();
   await sendInvite(page, "wren@example.test", "Viewer");
+  await button(page.getByRole("dialog"), "Leave camera WiFi").click();
+  await expect(shown(page, "needs the internet")).toBeHidden();
+  await button(page, "Send invite").click();
   await expect(shown(page, "Pending invites")).toBeVisible();
 });

@@ -18,6 +18,10 @@ test("acceptance 1: a fresh account shows No cameras yet and the Add button", as
   await expect(button(page, "Add camera")).toBeVisible();
   await expectAccessible(page);
 
+  await button(page, "I was invited to one").click();
+  await expect(page.getByText("Confirm your email")).toBeVisible();
+  await page.getByRole("tab", { name: "Cameras" }).click();
+
   await page.reload();
   await expect(page.getByText("No cameras yet")).toBeVisible();
 });

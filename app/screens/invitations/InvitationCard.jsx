@@ -26,14 +26,14 @@ export default function InvitationCard({ invite }) {
   return (
     <Card style={styles.card}>
       <View style={styles.top}>
-        <View style={styles.words}>
-          <Text variant="heading">{cameraName}</Text>
-          <Text variant="secondary">
-            From {invitedBy} · Expires {format(expiresAt, "d MMM")}
-          </Text>
-        </View>
+        <Text variant="heading" style={styles.name}>
+          {cameraName}
+        </Text>
         <Badge label={capitalise(role)} />
       </View>
+      <Text variant="secondary">
+        From {invitedBy} · Expires {format(expiresAt, "d MMM")}
+      </Text>
       <Text>{ROLE_POWERS[role]}</Text>
       <Notice
         tone="danger"

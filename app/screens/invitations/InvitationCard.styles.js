@@ -4,7 +4,7 @@ import { spacing } from "../../theme";
 export default StyleSheet.create({
   card: { gap: spacing.gutter },
   top: { flexDirection: "row", alignItems: "flex-start", gap: spacing.small },
-  words: { flex: 1, gap: spacing.tiny },
+  name: { flex: 1 },
   answers: { flexDirection: "row", flexWrap: "wrap", gap: spacing.gap },
   answer: { flexGrow: 1 },
 });

@@ -1,5 +1,5 @@
 import { StyleSheet } from "react-native";
-import { colors, spacing } from "../../theme";
+import { colors, radii, spacing } from "../../theme";
 
 export default StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.ground },
@@ -13,7 +13,16 @@ export default StyleSheet.create({
     justifyContent: "space-between",
     pointerEvents: "box-none",
   },
-  hint: { padding: spacing.gutter, textAlign: "center", pointerEvents: "none" },
+  hint: {
+    alignSelf: "center",
+    margin: spacing.gap,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.gap,
+    borderRadius: radii.card,
+    backgroundColor: colors.scrim,
+    textAlign: "center",
+    pointerEvents: "none",
+  },
   captureBar: {
     justifyContent: "center",
     padding: spacing.small,

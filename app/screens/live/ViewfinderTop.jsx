@@ -19,7 +19,12 @@ export default function ViewfinderTop({ name, picture, inOneLine }) {
           style={styles.back}
         />
         <View style={styles.name}>
-          <Text role="heading" variant="heading" numberOfLines={1}>
+          <Text
+            role="heading"
+            variant="heading"
+            numberOfLines={2}
+            style={styles.centred}
+          >
             {name}
           </Text>
         </View>

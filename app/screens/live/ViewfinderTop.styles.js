@@ -23,8 +23,9 @@ export default StyleSheet.create({
     flexShrink: 1,
     paddingHorizontal: spacing.gutter,
     paddingVertical: spacing.gap,
-    borderRadius: radii.pill,
+    borderRadius: radii.card,
     backgroundColor: colors.scrim,
   },
+  centred: { textAlign: "center" },
   counterweight: { width: TAP_SIZE },
 });

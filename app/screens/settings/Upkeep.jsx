@@ -75,7 +75,7 @@ function FormatRow({ cameraId, status }) {
         label="Format SD card"
         detail={obstacle ?? "Erases every photo and video on the card."}
         disabled={busy || obstacle !== null}
-        right={busy ? <Spinner /> : undefined}
+        right={busy && <Spinner />}
         onPress={run}
       />
       <FieldError message={error?.message} style={styles.error} />

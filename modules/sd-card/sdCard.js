@@ -1,6 +1,6 @@
 import { memoize } from "es-toolkit/function";
 import { mapValues, pick } from "es-toolkit/object";
-import { ignore, linkFailure } from "../camera-link/index.js";
+import { linkFailure } from "../camera-link/index.js";
 import { can } from "../rules/index.js";
 import { createDownloads } from "./downloads/downloads.js";
 import { plainly } from "./failures.js";
@@ -58,10 +58,13 @@ export function createSdCard(services) {
     parts;
   let subscriptions = [];
 
+  /** Never rejects: whatever could not be read is tried again the next time. */
+  const update = () =>
+    Promise.allSettled([summaries.update(), saved.load(), downloads.update()]);
+
   function onSlotChange(card, cardBefore) {
     if (card?.cameraId !== cardBefore?.cameraId) saved.forgetConnection();
-    summaries.update().catch(ignore);
-    downloads.update();
+    update();
   }
 
   // Saved files and their marks stay: they are the user's, and the card may turn up elsewhere.
@@ -72,18 +75,13 @@ export function createSdCard(services) {
       caches.forgetCamera(cameraId),
     ]);
 
-  /** Never rejects: whatever could not be read is tried again when it is needed. */
   async function start() {
     subscriptions = [
       slot.watch(onSlotChange),
       cloud.onCameraGone(forgetCamera),
     ];
-    await Promise.allSettled([
-      summaries.update(),
-      saved.load(),
-      downloads.start(),
-      caches.trim(),
-    ]);
+    downloads.start();
+    await Promise.allSettled([update(), caches.trim()]);
   }
 
   async function stop() {

@@ -60,7 +60,7 @@ async function openField(options) {
       return { camera, cameraId: await adopt(cloud, camera) };
     },
 
-    async launch() {
+    async launch(userId = cloud.userId) {
       life = { callsLeft: Infinity, callsToError: Infinity };
       const platform = {
         ...handset.platform,
@@ -76,7 +76,7 @@ async function openField(options) {
       field.sdCard = createSdCard({
         platform,
         link,
-        cloud: { ...cloud, onCameraGone },
+        cloud: { ...cloud, userId, onCameraGone },
       });
       await field.sdCard.start();
     },

@@ -175,3 +175,21 @@ fieldTest(
     assert.deepEqual((await field.look()).files, files);
   },
 );
+
+fieldTest(
+  "another account on the phone neither counts on nor erases the first one's copies",
+  cardOf(2),
+  async (field) => {
+    const kept = await field.keepAllInApp();
+    await field.sdCard.stop();
+
+    await field.launch("another-user");
+    assert.deepEqual(field.sdCard.saved.store.getState().kept, []);
+    assert.deepEqual((await field.card.freeUp(kept)).deleted, []);
+    await field.sdCard.erase();
+
+    await field.launch();
+    assert.deepEqual(field.sdCard.saved.store.getState().kept, kept);
+    await assertSavedOnce(field);
+  },
+);

@@ -341,3 +341,18 @@ fieldTest(
     assert.equal(batch.saved, field.album.length);
   },
 );
+
+fieldTest(
+  "a file that failed in one camera and was saved from another is no longer a failure",
+  { card: plain({ files: 1 }) },
+  async (field) => {
+    field.camera.addFault({ on: "file", kind: "damage", times: Infinity });
+    const { files } = await field.saveAll();
+    const other = await field.addCamera(field.camera.ejectCard());
+
+    await field.connect(other.cameraId);
+    await field.saveAll(other.cameraId);
+
+    assert.equal(field.downloads.stateOf(files[0]), null);
+  },
+);

@@ -131,11 +131,6 @@ export function createDownloads(parts) {
   const withdraw = (pick) =>
     Promise.all(batches.all().map((batch) => cancelJobs(batch, pick(batch))));
 
-  function start() {
-    runner.start();
-    return update();
-  }
-
   async function stop() {
     const stopped = runner.stop();
     lifeline.update({ isSaving: false, isWanted: false });
@@ -146,7 +141,7 @@ export function createDownloads(parts) {
   return {
     store,
     update,
-    start,
+    start: runner.start,
     stop,
     plan,
     stateOf,

@@ -24,6 +24,14 @@ export function createRunner(parts, batches, listeners) {
     return isHeldUp ? new Set() : batch.queuedOn(card.storageId);
   }
 
+  // Saved is saved, even if Cancel came a moment too late, or it failed in another camera.
+  function recordSaved(file, place) {
+    for (const batch of batches.all()) {
+      const job = batch.jobFor(file);
+      if (job) batch.mark(job, place);
+    }
+  }
+
   function recordFailure({ batch, job }, error) {
     if (error.code === "phoneFull") {
       batches.setPaused(batch.cameraId, "phoneFull");
@@ -35,9 +43,7 @@ export function createRunner(parts, batches, listeners) {
   async function carryOut(task) {
     const { batch, job, part, signal } = task;
     try {
-      const place = await saveFile(task);
-      // Saved is saved, even if Cancel came a moment too late.
-      if (batch.jobFor(job.file)) batch.mark(job, place);
+      recordSaved(job.file, await saveFile(task));
     } catch (error) {
       if (!signal.aborted) recordFailure(task, error);
       const mayResume = isUnfinished(batch.jobFor(job.file));

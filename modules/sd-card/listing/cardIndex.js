@@ -24,11 +24,26 @@ export function createCardIndex(files, pathStem, storageId) {
   const journal = createJournal(files, `${pathStem}.jsonl`, codec);
   const opening = createJournal(files, `${pathStem}.opening.jsonl`, codec);
   const { entries } = journal;
+  let sorted = null;
 
   const coverage = () => entries.get(COVERAGE) ?? NOTHING_LISTED;
 
   // The index can be listed again, so a full phone need not stop anyone browsing.
-  const change = (changes) => journal.change(changes).catch(ignore);
+  function change(changes) {
+    if (changes.some(([key]) => key !== COVERAGE)) sorted = null;
+    return journal.change(changes).catch(ignore);
+  }
+
+  /** The same array until a file comes or goes, so that screens need not regroup. */
+  function newestFirst() {
+    sorted ??= [...entries.values()].filter(isFile).sort(byNewest);
+    return sorted;
+  }
+
+  function clear() {
+    sorted = null;
+    return Promise.all([journal.clear(), opening.clear()]);
+  }
 
   function addPage(bounds, page) {
     const unknown = page.entries
@@ -50,8 +65,11 @@ export function createCardIndex(files, pathStem, storageId) {
     return [...opening.entries.values()].sort(byNewest);
   }
 
-  function setOpening(newestFirst) {
-    const wanted = keyBy(newestFirst.slice(0, OPENING_FILES), ({ key }) => key);
+  function storeOpening() {
+    const wanted = keyBy(
+      newestFirst().slice(0, OPENING_FILES),
+      ({ key }) => key,
+    );
     const changedKeys = xor(Object.keys(wanted), [...opening.entries.keys()]);
     const changes = changedKeys.map((key) => [key, wanted[key] ?? null]);
     opening.change(changes).catch(ignore);
@@ -60,16 +78,16 @@ export function createCardIndex(files, pathStem, storageId) {
   return {
     storageId,
     loadOpening,
-    setOpening,
+    storeOpening,
     load: journal.load,
     flush: () => Promise.all([journal.flush(), opening.flush()]),
-    clear: () => Promise.all([journal.clear(), opening.clear()]),
+    clear,
     coverage,
     addPage,
     doubtAll: () =>
       change([[COVERAGE, doubtBelow(coverage(), coverage().topId + 1)]]),
     remove: (gone) => change(gone.map(({ id }) => [id, null])),
     count: () => entries.size - Number(entries.has(COVERAGE)),
-    newestFirst: () => [...entries.values()].filter(isFile).sort(byNewest),
+    newestFirst,
   };
 }

@@ -19,19 +19,15 @@ const NOTHING = {
   error: null,
 };
 
-const isSameList = (a, b) =>
-  a.length === b.length && a.every((file, place) => file === b[place]);
-
 /** What screens are shown of one card at a time. */
 export function createView({ indexes, summaries, saved }) {
   const store = createStore(() => NOTHING);
   let shown = null;
 
   function showFiles(storageId, files, state) {
-    const before = store.getState().files;
     const { listedAt, fileCount } = summaries.ofCard(storageId);
     store.setState({
-      files: isSameList(files, before) ? before : files,
+      files,
       totalBytes: sizeOf(files),
       loaded: true,
       storageId,
@@ -47,7 +43,7 @@ export function createView({ indexes, summaries, saved }) {
     const files = index.newestFirst();
     const { listedAt } = summaries.ofCard(index.storageId);
     const complete = listedAt !== null && index.coverage().gaps.length === 0;
-    index.setOpening(files);
+    index.storeOpening();
     showFiles(index.storageId, files, { complete, ...state });
   }
 

@@ -9,14 +9,16 @@ export function createFreeUp(deleteFiles, view, { saved }) {
       files.filter((file) => saved.trustIn(file) === trust);
 
     const certain = trustedAs("certain");
-    preselected = new Set(certain);
+    preselected = new Set(certain.map(({ key }) => key));
     return { certain, older: trustedAs("older") };
   }
 
   // An older save counts only with a tick, which nobody was asked to give a preselected file.
   function hasCopy(file) {
     const trust = saved.trustIn(file);
-    return trust === "certain" || (trust === "older" && !preselected.has(file));
+    return (
+      trust === "certain" || (trust === "older" && !preselected.has(file.key))
+    );
   }
 
   async function findUncopied(files) {

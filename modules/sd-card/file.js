@@ -38,8 +38,8 @@ export function unpackFile(row) {
 }
 
 /**
- * Such as Heron-bend_2027-01-07_06-43-10_9f2c41d07a3be856-42.jpg. Of the name on
- * the card, which may hold anything, only a plain extension is used.
+ * Such as Heron-bend_2027-01-07_06-43-10_9f2c41d07a3be856-42-2911204.jpg. Of the
+ * name on the card, which may hold anything, only a plain extension is used.
  */
 export function nameOnPhone(cameraName, file) {
   const words = deburr(cameraName).match(/[a-z0-9]+/gi) ?? ["Camera"];
@@ -47,5 +47,5 @@ export function nameOnPhone(cameraName, file) {
   const extension =
     /\.([a-z0-9]{1,5})$/.exec(file.name.toLowerCase())?.[1] ??
     USUAL_EXTENSIONS[file.type];
-  return `${words.join("-")}_${time}_${file.storageId}-${file.id}.${extension}`;
+  return `${words.join("-")}_${time}_${file.storageId}-${file.id}-${file.sizeBytes}.${extension}`;
 }

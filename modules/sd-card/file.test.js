@@ -27,10 +27,10 @@ test("a name on the phone is plain ASCII, whatever the camera and the file are c
 
   assert.equal(
     nameOf("Étang / nord", "a.JPEG"),
-    "Etang-nord_2027-01-07_06-43-10_9f2c-42.jpeg",
+    "Etang-nord_2027-01-07_06-43-10_9f2c-42-2911204.jpeg",
   );
   assert.equal(
     nameOf("🦊", "x./../y"),
-    "Camera_2027-01-07_06-43-10_9f2c-42.jpg",
+    "Camera_2027-01-07_06-43-10_9f2c-42-2911204.jpg",
   );
 });

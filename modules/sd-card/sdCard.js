@@ -44,10 +44,13 @@ function assemble({ platform, link, cloud }) {
 
 function createCard(cameraId, parts) {
   const view = createView(parts);
-  return {
-    ...createBrowser(cameraId, view, parts),
-    ...mapValues(createManager(cameraId, view, parts), plainly),
-  };
+  const browser = createBrowser(cameraId, view, parts);
+  const manager = createManager(
+    cameraId,
+    { ...view, refresh: browser.refresh },
+    parts,
+  );
+  return { ...browser, ...mapValues(manager, plainly) };
 }
 
 /** One account's view of its cameras' cards, and the copies that it has made of their files. */

@@ -26,7 +26,10 @@ for (const name of [
       await assertSavedOnce(field);
       assert.equal(field.album.length, files.length);
       for (const copy of field.album) {
-        assert.match(copy.name, /^Heron-bend_[\d-]{10}_[\d-]{8}_\w+-\d+\.jpg$/);
+        assert.match(
+          copy.name,
+          /^Heron-bend_[\d-]{10}_[\d-]{8}_\w+-\d+-\d+\.jpg$/,
+        );
       }
     },
   );

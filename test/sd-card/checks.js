@@ -24,3 +24,6 @@ export function assertAddsUp({ total, saved, failed, cancelled, remaining }) {
 
 export const pathsWith = (field, text) =>
   [...field.disk.keys()].filter((path) => path.includes(text));
+
+export const keptPathOf = (field, { storageId, id }) =>
+  pathsWith(field, `_${storageId}-${id}-`)[0];

@@ -172,7 +172,7 @@ async function openField(options) {
     copiesOf: ({ storageId, id }) =>
       field
         .copies()
-        .filter(({ name }) => name.includes(`_${storageId}-${id}.`)),
+        .filter(({ name }) => name.includes(`_${storageId}-${id}-`)),
 
     async close() {
       await field.sdCard.stop();

@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { CARD_CASES } from "../../dev/camera/index.js";
-import { assertAddsUp, idsOf, pathsWith } from "./checks.js";
+import { assertAddsUp, idsOf, keptPathOf, pathsWith } from "./checks.js";
 import { fieldTest, plain } from "./field.js";
 
 const DELETE = "camera.delete";
@@ -152,10 +152,7 @@ fieldTest(
     await field.link.disconnect();
     await field.connect();
     await field.save([fresh]);
-    await field.files.write(
-      pathsWith(field, `-${lost.id}.jpg`)[0],
-      "cut short",
-    );
+    await field.files.write(keptPathOf(field, lost), "cut short");
 
     const plan = await field.card.planFreeUp();
     assert.deepEqual([plan.certain, plan.older], [[fresh, kept], [older]]);

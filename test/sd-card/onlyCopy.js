@@ -2,11 +2,10 @@
 import assert from "node:assert/strict";
 import { sleep } from "@gloaming/modules/transport";
 import { Card } from "../../dev/camera/card/card.js";
-import { assertSavedOnce, idsOf, pathsWith } from "./checks.js";
+import { assertSavedOnce, idsOf, keptPathOf, pathsWith } from "./checks.js";
 import { fieldTest, plain } from "./field.js";
 
 const cardOf = (files) => ({ card: plain({ files, fileBytes: 100 }) });
-const keptPathOf = (field, { id }) => pathsWith(field, `-${id}.jpg`)[0];
 
 fieldTest(
   "a copy that has vanished from app storage counts as unsaved, and is saved anew",
@@ -190,6 +189,42 @@ fieldTest(
 
     await field.launch();
     assert.deepEqual(field.sdCard.saved.store.getState().kept, kept);
+    await assertSavedOnce(field);
+  },
+);
+
+/** Changes the oldest file, as turning it upright on a computer would. */
+function editOnComputer({ camera }) {
+  camera.card.files[0].size += 1;
+}
+
+fieldTest(
+  "a file edited on a computer is not freed, and is saved beside its earlier self",
+  cardOf(3),
+  async (field) => {
+    await field.keepAllInApp();
+    const files = await field.openFiles();
+    editOnComputer(field);
+
+    assert.deepEqual((await field.card.freeUp(files)).deleted, []);
+    await field.saveAll();
+
+    assert.equal(field.copiesOf(files.at(-1)).length, 2);
+    await field.card.freeUp((await field.card.planFreeUp()).certain);
+    assert.deepEqual(field.camera.card.files, []);
+  },
+);
+
+fieldTest(
+  "a file edited on a computer fails once, and is listed anew at the next look",
+  cardOf(3),
+  async (field) => {
+    await field.look();
+    editOnComputer(field);
+
+    assert.equal((await field.saveAll()).batch.failed.length, 1);
+    await field.saveAll();
+
     await assertSavedOnce(field);
   },
 );

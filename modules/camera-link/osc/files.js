@@ -1,5 +1,5 @@
 import { difference } from "es-toolkit/array";
-import { withDeadline } from "../../transport/index.js";
+import { Failure, withDeadline } from "../../transport/index.js";
 import { failure } from "../failures.js";
 import { readBlockBody, readPictureBody } from "./fileBodies.js";
 import {
@@ -14,6 +14,12 @@ const PAGE_ENTRIES = 200;
 const MAX_DELETED_AT_ONCE = 128;
 const IDLE_LIMIT_MS = 10_000;
 const ID_IN_URL = /\/files\/[^/]+\/[^/]+\/(\d+)/;
+
+const cardChanged = () =>
+  new Failure(
+    "cardChanged",
+    "The card was changed outside the camera. Check the files, then try again.",
+  );
 
 /** Those of `files` whose ids lie in none of the inclusive `ranges`. Both rise. */
 function outside(ranges, files) {
@@ -88,7 +94,7 @@ export function createFiles(wire) {
 
       // One file that has gone already makes the camera refuse them all.
       const gone = await findGone(files);
-      if (gone.length === 0) throw failure("wrongCard", { cause: error });
+      if (gone.length === 0) throw cardChanged();
       return remove(difference(files, gone));
     }
   }

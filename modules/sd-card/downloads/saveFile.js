@@ -5,7 +5,7 @@ import { createFetcher } from "../transfer/fetcher.js";
 
 /** Takes one job from the card to the gallery or app storage, and resolves with which. */
 export function createFileSaver(parts) {
-  const { files, link, slot, saved, caches } = parts;
+  const { files, link, slot, saved, caches, indexes } = parts;
   const fetchInto = createFetcher(parts, "bulk");
 
   // A picture that was opened in full has been fetched and checked already.
@@ -37,6 +37,7 @@ export function createFileSaver(parts) {
     if (signal.aborted) throw error;
     await requireRoom(files, job.file.sizeBytes - bytes);
     await link.refreshStatus().catch(ignore);
+    if (error.code === "fileNotFound") await indexes.doubt(job.file.storageId);
     throw isLinkFault(error) ? failure("unreadable") : inPlainWords(error);
   }
 

@@ -1,3 +1,4 @@
+import { ignore } from "../../camera-link/index.js";
 import { createCardIndex } from "./cardIndex.js";
 
 /** Hands out each card's index. Only those in use, and the last one used, stay in memory. */
@@ -35,11 +36,16 @@ export function createIndexes({ files, folders }) {
     }
   }
 
+  const withLoaded = (storageId, work) =>
+    borrow(storageId, (index) => index.load().then(() => work(index)));
+
   return {
     hold,
     borrow,
-    withLoaded: (storageId, work) =>
-      borrow(storageId, (index) => index.load().then(() => work(index))),
+    withLoaded,
+    /** Has the next listing go over the whole card again. */
+    doubt: (storageId) =>
+      withLoaded(storageId, (index) => index.doubtAll()).catch(ignore),
     erase: (storageId) => borrow(storageId, (index) => index.clear()),
     flush: () =>
       Promise.all([...held.values()].map(({ index }) => index.flush())),

@@ -63,6 +63,10 @@ export function createDeleter(cameraId, view, parts) {
     }
 
     await link.refreshStatus().catch(ignore);
+    if (fault?.code === "cardChanged") {
+      await indexes.doubt(files[0].storageId);
+      view.refresh();
+    }
     view.showIndex();
     await saved.dropMarks(outcome.deleted);
     return outcome;

@@ -1,20 +1,17 @@
 import { useController } from "react-hook-form";
-import { View } from "react-native";
+import ChoiceList from "./ChoiceList";
 import FormField from "./FormField";
-import Icon from "./Icon";
 import Notice from "./Notice";
-import Row from "./Row";
-import Section from "./Section";
 
 const MODES = [
   {
-    mode: "hotspot",
+    value: "hotspot",
     icon: "radio-outline",
     label: "Camera's own hotspot",
     detail: "For woods and fields. Works wherever you can stand near it.",
   },
   {
-    mode: "network",
+    value: "network",
     icon: "home-outline",
     label: "Local network",
     detail: "For the garden. Reach it from anywhere on the same WiFi.",
@@ -55,27 +52,13 @@ export default function WifiDetailsForm({ form, onSubmit }) {
 
   return (
     <>
-      <Section>
-        <View role="radiogroup" aria-label="WiFi">
-          {MODES.map(({ mode, ...row }) => (
-            <Row
-              key={mode}
-              role="radio"
-              aria-checked={mode === value}
-              disabled={formState.isSubmitting}
-              onPress={() => onChange(mode)}
-              right={
-                mode === value ? (
-                  <Icon name="radio-button-on" size={24} />
-                ) : (
-                  <Icon name="radio-button-off" size={24} tone="secondary" />
-                )
-              }
-              {...row}
-            />
-          ))}
-        </View>
-      </Section>
+      <ChoiceList
+        label="WiFi"
+        options={MODES}
+        value={value}
+        onChange={onChange}
+        disabled={formState.isSubmitting}
+      />
       {value === "network" && (
         <NetworkFields control={control} onSubmit={onSubmit} />
       )}

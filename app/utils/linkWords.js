@@ -29,9 +29,12 @@ export function describeWifiNeed(link, purpose) {
   if (step) return { ...step, isUnderWay: true };
 
   const problem = link.error ?? link.wifiError;
+  const advice = link.connected
+    ? "Bluetooth is too slow to carry pictures."
+    : "Stand near the camera to connect.";
   return {
     title: `WiFi is needed ${purpose}`,
-    message: problem?.message ?? "Bluetooth is too slow to carry pictures.",
+    message: problem?.message ?? advice,
     isUnderWay: false,
   };
 }

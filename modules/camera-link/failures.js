@@ -15,7 +15,7 @@ const MESSAGES = {
 
   // The link
   cameraNotFound:
-    "Check that the camera is switched on, has batteries and is within a few steps of you.",
+    "There is no sign of the camera. Check that it is switched on, has batteries and is within a few steps of you.",
   timeout: "The camera did not answer in time. Move closer and try again.",
   linkLost: "The link to the camera was lost. Move closer and connect again.",
   garbled: "The camera's answer made no sense. Try again.",

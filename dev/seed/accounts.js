@@ -9,7 +9,8 @@ import {
 
 export const PASSWORD = "badger-at-dusk";
 
-const backendOf = ({ apiUrl, inbox }) => ({ url: apiUrl, inbox });
+/** The stack, as the API helpers in test/support take it. */
+export const backendOf = ({ apiUrl, inbox }) => ({ url: apiUrl, inbox });
 
 /** A signed-in API client whose address is proven. An existing account gets this password. */
 export async function makeAccount(

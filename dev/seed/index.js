@@ -1,3 +1,3 @@
-export { makeAccount } from "./accounts.js";
+export { backendOf, makeAccount } from "./accounts.js";
 export { giveCamera, shareCamera } from "./cameras.js";
 export { seed } from "./world.js";

@@ -1,15 +1,9 @@
+import { backendOf } from "../../dev/seed/index.js";
 import { signInAgain, signUp } from "../support/accounts.js";
 import { holdingsOf, rowOf, sharedCamera } from "../support/scenes.js";
+import { answer, button, field, openTab, shown } from "./support/controls.js";
 import { expect, expectAccessible, test } from "./support/fixtures.js";
-import {
-  answer,
-  backendOf,
-  button,
-  confirmByEmailedCode,
-  field,
-  openTab,
-  shown,
-} from "./support/places.js";
+import { confirmByEmailedCode } from "./support/mail.js";
 
 test("Account lists devices, signs out a lost one, and shows the privacy notice", async ({
   stack,

@@ -1,7 +1,7 @@
 import { makeAccount } from "../../dev/seed/index.js";
 import { newCamera, newSite, statusReport } from "../support/edits.js";
+import { button, field, openTab } from "./support/controls.js";
 import { expect, expectAccessible, test } from "./support/fixtures.js";
-import { button, field, openTab } from "./support/places.js";
 
 const cards = (page) => page.getByRole("button", { name: /seen/i });
 

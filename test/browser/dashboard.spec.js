@@ -1,11 +1,11 @@
 import { CARD_CASES } from "../../dev/camera/index.js";
 import { giveCamera, makeAccount, shareCamera } from "../../dev/seed/index.js";
 import { edit } from "../support/edits.js";
+import { button, openTab } from "./support/controls.js";
 import { openCamera, openDashboard } from "./support/dashboard.js";
 import { filesRow, noiseCard, saveNew } from "./support/files.js";
 import { expect, expectAccessible, test } from "./support/fixtures.js";
 import { expectVideoPlaying } from "./support/live.js";
-import { button, openTab } from "./support/places.js";
 
 const tile = (page, name) => page.getByRole("group", { name });
 

@@ -1,18 +1,20 @@
 import { CARD_CASES } from "../../dev/camera/index.js";
+import { button } from "./support/controls.js";
+import {
+  CAMERA_NAME,
+  connectCamera,
+  ownerWithCamera,
+} from "./support/dashboard.js";
 import {
   browseCard,
-  button,
-  CAMERA_NAME,
-  centreOf,
-  connectCamera,
   filesRow,
-  ownerWithCamera,
   picturesShown,
   tickableTiles,
   tiles,
 } from "./support/files.js";
 import { expect, expectAccessible, test } from "./support/fixtures.js";
-import { expectVideoPlaying, pinch } from "./support/live.js";
+import { centreOf, pinch } from "./support/gestures.js";
+import { expectVideoPlaying } from "./support/live.js";
 
 const inAuckland = (wallClock, spec) => ({
   takenAtMs: Date.parse(`${wallClock}+13:00`),

@@ -1,11 +1,11 @@
 import { makeAccount, shareCamera } from "../../dev/seed/index.js";
+import { button } from "./support/controls.js";
+import { ownerWithCamera } from "./support/dashboard.js";
 import {
   browseCard,
-  button,
   confirmDelete,
   noiseCard,
   openFiles,
-  ownerWithCamera,
   saveNew,
   selectTiles,
   tickableTiles,

@@ -1,7 +1,7 @@
+import { button } from "./support/controls.js";
+import { connectCamera } from "./support/dashboard.js";
 import {
   browseCard,
-  button,
-  connectCamera,
   expectGalleryToHold,
   noiseCard,
   saveNew,

@@ -1,12 +1,8 @@
+import { button } from "./support/controls.js";
 import { openDashboard } from "./support/dashboard.js";
-import { button } from "./support/files.js";
 import { expect, expectAccessible, test } from "./support/fixtures.js";
-import {
-  dragRight,
-  expectVideoPlaying,
-  openLiveView,
-  pinch,
-} from "./support/live.js";
+import { dragRight, pinch } from "./support/gestures.js";
+import { expectVideoPlaying, openLiveView } from "./support/live.js";
 
 const HOUR_MS = 3_600_000;
 

@@ -1,7 +1,7 @@
 import { LOCAL_NETWORK } from "../../dev/camera/index.js";
 import { giveCamera, makeAccount } from "../../dev/seed/index.js";
+import { button } from "./support/controls.js";
 import { expect, expectAccessible, test } from "./support/fixtures.js";
-import { button } from "./support/places.js";
 
 const CODE = "481516";
 

@@ -1,19 +1,14 @@
 import sharp from "sharp";
+import { backendOf } from "../../dev/seed/index.js";
 import { threeWordsFor } from "../../server/three-words/index.js";
 import {
   greenPicture,
   ownerWithCamera,
   sharedCamera,
 } from "../support/scenes.js";
+import { answer, button, field, shown } from "./support/controls.js";
+import { openCameraScreen } from "./support/dashboard.js";
 import { expect, expectAccessible, test } from "./support/fixtures.js";
-import {
-  answer,
-  backendOf,
-  button,
-  field,
-  openCameraScreen,
-  shown,
-} from "./support/places.js";
 
 const GPS = { lat: 52.09412, lng: 5.83127, accuracyM: 12 };
 

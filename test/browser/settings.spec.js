@@ -1,6 +1,6 @@
 import { LOCAL_NETWORK } from "../../dev/camera/index.js";
+import { button } from "./support/controls.js";
 import { openCamera, openDashboard } from "./support/dashboard.js";
-import { button } from "./support/files.js";
 import { expect, expectAccessible, test } from "./support/fixtures.js";
 
 const RED = "rgb(255, 90, 77)";

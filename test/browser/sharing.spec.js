@@ -1,16 +1,10 @@
-import { giveCamera, makeAccount } from "../../dev/seed/index.js";
+import { backendOf, giveCamera, makeAccount } from "../../dev/seed/index.js";
 import { invite, signUp } from "../support/accounts.js";
 import { ownerWithCamera, rowOf, sharedCamera } from "../support/scenes.js";
+import { answer, button, field, shown } from "./support/controls.js";
+import { openCameraScreen } from "./support/dashboard.js";
 import { expect, expectAccessible, test } from "./support/fixtures.js";
-import {
-  answer,
-  backendOf,
-  button,
-  confirmByEmailedCode,
-  field,
-  openCameraScreen,
-  shown,
-} from "./support/places.js";
+import { confirmByEmailedCode } from "./support/mail.js";
 
 async function sendInvite(page, email, role) {
   await button(page, "Invite").click();

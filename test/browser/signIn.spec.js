@@ -1,8 +1,6 @@
 import { makeAccount } from "../../dev/seed/index.js";
+import { button, field } from "./support/controls.js";
 import { expect, expectAccessible, test } from "./support/fixtures.js";
-
-const button = (page, name) => page.getByRole("button", { name, exact: true });
-const field = (page, name) => page.getByLabel(name, { exact: true });
 
 test("acceptance 1: a fresh account shows No cameras yet and the Add button", async ({
   openPhone,

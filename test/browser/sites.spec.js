@@ -1,13 +1,7 @@
+import { backendOf } from "../../dev/seed/index.js";
 import { ownerWithCamera } from "../support/scenes.js";
+import { answer, button, field, openTab, shown } from "./support/controls.js";
 import { expect, expectAccessible, test } from "./support/fixtures.js";
-import {
-  answer,
-  backendOf,
-  button,
-  field,
-  openTab,
-  shown,
-} from "./support/places.js";
 
 test("sites are created, renamed and deleted, offline too, but not while in use", async ({
   stack,

@@ -1,8 +1,8 @@
 import { giveCamera, makeAccount } from "../../dev/seed/index.js";
 import { cameraUpdate, edit } from "../support/edits.js";
+import { button, field, shown } from "./support/controls.js";
 import { expect, expectAccessible, test } from "./support/fixtures.js";
 import { signIn } from "./support/phone.js";
-import { button, field, shown } from "./support/places.js";
 
 const card = (page, name) => button(page, new RegExp(`^${name}`));
 const syncLine = (page) => button(page, /Show sync details$/);

@@ -2,36 +2,15 @@ import { hash } from "node:crypto";
 import { readdir, readFile } from "node:fs/promises";
 import { join } from "node:path";
 import { expect } from "@playwright/test";
-import { giveCamera, makeAccount } from "../../../dev/seed/index.js";
+import { button } from "./controls.js";
+import { connectCamera, ownerWithCamera } from "./dashboard.js";
 
-export const CAMERA_NAME = "Heron bend";
 const TILE_NAME = /^(Photo|Video|Visit of \d+ files), \d\d:\d\d/;
-
-export const button = (page, name) =>
-  page.getByRole("button", { name, exact: true });
 
 export const tiles = (page) => page.getByRole("button", { name: TILE_NAME });
 
 export const tickableTiles = (page) =>
   page.getByRole("checkbox", { name: TILE_NAME });
-
-/** An owner with one camera on the local network. `options` go to the simulated camera. */
-export async function ownerWithCamera(stack, options) {
-  const account = await makeAccount(stack);
-  const given = await giveCamera(stack, account, {
-    name: CAMERA_NAME,
-    network: true,
-    ...options,
-  });
-  return { account, ...given };
-}
-
-/** From the camera list to its dashboard, with WiFi up. */
-export async function connectCamera(page) {
-  await page.getByRole("button", { name: CAMERA_NAME }).first().click();
-  await button(page, "Connect").click();
-  await page.getByText("Connected by WiFi").waitFor();
-}
 
 export const filesRow = (page) => page.getByRole("button", { name: /^Files/ });
 
@@ -88,11 +67,6 @@ export async function expectGalleryToHold(stack, camera, files) {
   const digests = (contents) =>
     contents.map((bytes) => hash("sha256", bytes)).sort();
   expect(digests(saved)).toEqual(digests(originals));
-}
-
-export async function centreOf(locator) {
-  const { x, y, width, height } = await locator.boundingBox();
-  return [x + width / 2, y + height / 2];
 }
 
 /** A card of small photos whose bytes are noise, which is quicker than drawing them. */

@@ -1,11 +1,10 @@
 import { useWatch } from "react-hook-form";
 import FormField from "./FormField";
-import Notice from "./Notice";
 import SitePicker, { NEW_SITE } from "./SitePicker";
 
 /** A camera's name and site, for a form from `useCameraDetailsForm`. */
 export default function CameraDetailsForm({ form, onSubmit }) {
-  const { control, formState, setValue, sites } = form;
+  const { control, setValue, sites } = form;
   const { siteId, isNewSite } = useWatch({ control });
 
   function chooseSite(choice) {
@@ -40,7 +39,6 @@ export default function CameraDetailsForm({ form, onSubmit }) {
           onSubmitEditing={onSubmit}
         />
       )}
-      <Notice tone="danger" message={formState.errors.root?.message} />
     </>
   );
 }

@@ -6,7 +6,7 @@ export default StyleSheet.create({
     width: "100%",
     maxWidth: 400,
     alignSelf: "center",
-    gap: spacing.gutter,
+    gap: spacing.small,
   },
   boxes: { flexDirection: "row", gap: spacing.gap },
   locked: { opacity: 0.45 },

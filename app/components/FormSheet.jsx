@@ -1,6 +1,6 @@
 import useConfirm from "../hooks/useConfirm";
-import Button from "./Button";
 import Sheet from "./Sheet";
+import SubmitButton from "./SubmitButton";
 
 const DISCARD_QUESTION = {
   title: "Close without saving?",
@@ -20,16 +20,22 @@ export default function FormSheet({
   children,
 }) {
   const confirm = useConfirm();
-  const { isDirty, isSubmitting } = form.formState;
+  const { isDirty } = form.formState;
 
   async function askToClose() {
     if (!isDirty || (await confirm(DISCARD_QUESTION))) onClose();
   }
 
   return (
-    <Sheet visible title={title} onClose={askToClose}>
+    <Sheet
+      visible
+      title={title}
+      onClose={askToClose}
+      footer={
+        <SubmitButton form={form} label={submitLabel} onPress={onSubmit} />
+      }
+    >
       {children}
-      <Button label={submitLabel} busy={isSubmitting} onPress={onSubmit} />
     </Sheet>
   );
 }

@@ -22,7 +22,7 @@ export default StyleSheet.create({
   // A value that does not fit beside its label drops below it.
   words: {
     flexGrow: 1,
-    flexBasis: 140,
+    flexBasis: 100,
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",

@@ -3,6 +3,7 @@ import { use } from "react";
 import { KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import useOverflow from "../hooks/useOverflow";
+import Footer from "./Footer";
 import styles from "./Screen.styles";
 import ScreenTop from "./ScreenTop";
 
@@ -34,11 +35,7 @@ export default function Screen({ scroll = true, footer, children, ...top }) {
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
-        {Boolean(footer) && (
-          <View style={[styles.footer, scroll && overflows && styles.ruled]}>
-            {footer}
-          </View>
-        )}
+        <Footer ruled={scroll && overflows}>{footer}</Footer>
       </View>
     </KeyboardAvoidingView>
   );

@@ -11,14 +11,4 @@ export default StyleSheet.create({
     padding: spacing.gutter,
     paddingTop: spacing.gap,
   },
-  footer: {
-    ...contentColumn,
-    gap: spacing.gap,
-    paddingHorizontal: spacing.gutter,
-    paddingVertical: spacing.small,
-    borderTopColor: colors.ground,
-    borderTopWidth: 1,
-  },
-  // The line says that there is more to scroll to.
-  ruled: { borderTopColor: colors.line },
 });

@@ -13,6 +13,8 @@ import {
   useSafeAreaInsets,
 } from "react-native-safe-area-context";
 import { PromptsContext } from "../context/prompts";
+import useOverflow from "../hooks/useOverflow";
+import Footer from "./Footer";
 import IconButton from "./IconButton";
 import PromptLayer from "./PromptLayer";
 import styles from "./Sheet.styles";
@@ -25,8 +27,9 @@ const RISE = {
   useNativeDriver: Platform.OS !== "web",
 };
 
-function Panel({ title, onClose, children }) {
+function Panel({ title, onClose, footer, children }) {
   const insets = useSafeAreaInsets();
+  const { overflows, measuring } = useOverflow();
   const [drop] = useState(() => new Animated.Value(RISE_POINTS));
   useEffect(() => Animated.timing(drop, RISE).start(), [drop]);
 
@@ -51,9 +54,11 @@ function Panel({ title, onClose, children }) {
       <ScrollView
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
+        {...measuring}
       >
         {children}
       </ScrollView>
+      <Footer ruled={overflows}>{footer}</Footer>
     </Animated.View>
   );
 }

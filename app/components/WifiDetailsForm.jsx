@@ -1,7 +1,6 @@
 import { useController } from "react-hook-form";
 import ChoiceList from "./ChoiceList";
 import FormField from "./FormField";
-import Notice from "./Notice";
 
 const MODES = [
   {
@@ -62,7 +61,6 @@ export default function WifiDetailsForm({ form, onSubmit }) {
       {value === "network" && (
         <NetworkFields control={control} onSubmit={onSubmit} />
       )}
-      <Notice tone="danger" message={formState.errors.root?.message} />
     </>
   );
 }

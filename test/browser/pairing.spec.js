@@ -4,6 +4,7 @@ import { button } from "./support/controls.js";
 import { expect, expectAccessible, test } from "./support/fixtures.js";
 
 const CODE = "481516";
+const ABOVE_NUMBER_PAD = { width: 320, height: 330 };
 
 const heading = (page, name) => page.getByRole("heading", { name });
 const listed = (page, camera) =>
@@ -95,12 +96,14 @@ test("acceptance 4: five wrong codes block entry for 60 s", async ({
     page.clock.setFixedTime(startedAt + second * 1000);
   await atSecond(0);
   await listed(page, camera).click();
+  await page.setViewportSize(ABOVE_NUMBER_PAD);
 
   for (const left of ["4 tries", "3 tries", "2 tries", "1 try"]) {
     await enterCode(page, "000000");
     await expect(page.getByRole("alert")).toHaveText(
       `That code was not right. ${left} left.`,
     );
+    await expect(page.getByRole("alert")).toBeInViewport({ ratio: 1 });
   }
   await enterCode(page, "000000");
   await expect(page.getByRole("timer")).toContainText("Try again in 60 s.");
@@ -141,6 +144,14 @@ test("offline, a camera joins a local network after a mistyped password", async 
   await button(page, "Continue").click();
   await button(page, "Save camera").click();
   await expect(page.getByText("Connected by WiFi")).toBeVisible();
+
+  const unboxed = await stack.farm.add({});
+  await button(page, "Back").click();
+  await button(page, "Add camera").click();
+  await expect(button(page, /signal/)).toContainText([
+    unboxed.describe().name,
+    "In your list as",
+  ]);
 });
 
 test("a refused permission, Bluetooth off and another's camera are each explained", async ({

@@ -6,6 +6,8 @@ import { openCameraScreen } from "./support/dashboard.js";
 import { expect, expectAccessible, test } from "./support/fixtures.js";
 import { confirmByEmailedCode } from "./support/mail.js";
 
+const ABOVE_KEYBOARD = { width: 375, height: 380 };
+
 async function sendInvite(page, email, role) {
   await button(page, "Invite").click();
   await field(page, "Email").fill(email);
@@ -77,11 +79,16 @@ test("an invite is refused for a member, keeps its text offline, and can be revo
   openPhone,
 }) => {
   const { owner, member } = await sharedCamera(backendOf(stack));
-  const { page, set } = await openPhone({ account: owner });
+  const { page, set } = await openPhone({
+    account: owner,
+    viewport: ABOVE_KEYBOARD,
+  });
   await openCameraScreen(page, "Sharing");
 
   await sendInvite(page, member.email.toUpperCase(), "Operator");
   await expect(page.getByRole("alert")).toContainText("already has access");
+  await expect(page.getByRole("alert")).toBeInViewport();
+  await expect(button(page, "Send invite")).toBeInViewport({ ratio: 1 });
   await expectAccessible(page);
 
   await set({ airplaneMode: true });

@@ -2,6 +2,18 @@ import { makeAccount } from "../../dev/seed/index.js";
 import { button, field } from "./support/controls.js";
 import { expect, expectAccessible, test } from "./support/fixtures.js";
 
+/** Runs in the page, where localStorage stands in for the keychain. */
+function lockKeychain() {
+  const { getItem } = Storage.prototype;
+  window.unlockKeychain = () => {
+    Storage.prototype.getItem = getItem;
+  };
+  Storage.prototype.getItem = function (key) {
+    if (key.includes("/secrets/")) throw new Error("The keychain is locked.");
+    return getItem.call(this, key);
+  };
+}
+
 test("acceptance 1: a fresh account shows No cameras yet and the Add button", async ({
   openPhone,
 }) => {
@@ -20,7 +32,12 @@ test("acceptance 1: a fresh account shows No cameras yet and the Add button", as
   await expect(page.getByText("Confirm your email")).toBeVisible();
   await page.getByRole("tab", { name: "Cameras" }).click();
 
+  await page.addInitScript(lockKeychain);
   await page.reload();
+  await expect(page.getByText("Could not open your cameras")).toBeVisible();
+  await expectAccessible(page);
+  await page.evaluate(() => window.unlockKeychain());
+  await button(page, "Try again").click();
   await expect(page.getByText("No cameras yet")).toBeVisible();
 });
 

@@ -1,7 +1,6 @@
 import { profileForm } from "@gloaming/modules/rules";
 import FormField from "../../components/FormField";
 import FormSheet from "../../components/FormSheet";
-import Notice from "../../components/Notice";
 import useSchemaForm from "../../hooks/useSchemaForm";
 import useServices from "../../hooks/useServices";
 
@@ -34,7 +33,6 @@ export default function NameSheet({ user, onClose }) {
         autoCapitalize="words"
         onSubmitEditing={save}
       />
-      <Notice tone="danger" message={form.formState.errors.root?.message} />
     </FormSheet>
   );
 }

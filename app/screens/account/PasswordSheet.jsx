@@ -4,7 +4,6 @@ import Button from "../../components/Button";
 import EmailProof from "../../components/EmailProof";
 import FormField from "../../components/FormField";
 import FormSheet from "../../components/FormSheet";
-import Notice from "../../components/Notice";
 import Sheet from "../../components/Sheet";
 import useSchemaForm from "../../hooks/useSchemaForm";
 import useServices from "../../hooks/useServices";
@@ -75,7 +74,6 @@ export default function PasswordSheet({ user, onClose }) {
           onPress={() => setProof("code")}
         />
       )}
-      <Notice tone="danger" message={form.formState.errors.root?.message} />
     </FormSheet>
   );
 }

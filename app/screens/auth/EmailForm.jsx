@@ -1,13 +1,12 @@
 import { codeRequestForm } from "@gloaming/modules/rules";
 import Button from "../../components/Button";
-import Notice from "../../components/Notice";
+import SubmitButton from "../../components/SubmitButton";
 import Text from "../../components/Text";
 import useSchemaForm from "../../hooks/useSchemaForm";
 import EmailField from "./EmailField";
 
 export default function EmailForm({ accounts, email, onStep }) {
   const form = useSchemaForm(codeRequestForm, { email });
-  const { errors, isSubmitting } = form.formState;
   const submit = form.submit(async (values) => {
     await accounts.requestCode(values);
     onStep("code", values.email);
@@ -24,8 +23,7 @@ export default function EmailForm({ accounts, email, onStep }) {
         enterKeyHint="send"
         onSubmitEditing={submit}
       />
-      <Notice tone="danger" message={errors.root?.message} />
-      <Button label="Send code" busy={isSubmitting} onPress={submit} />
+      <SubmitButton form={form} label="Send code" onPress={submit} />
       <Button
         compact
         variant="plain"

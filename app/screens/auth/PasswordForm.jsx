@@ -2,7 +2,7 @@ import { LIMITS, signInForm, signUpForm } from "@gloaming/modules/rules";
 import { View } from "react-native";
 import Button from "../../components/Button";
 import FormField from "../../components/FormField";
-import Notice from "../../components/Notice";
+import SubmitButton from "../../components/SubmitButton";
 import useSchemaForm from "../../hooks/useSchemaForm";
 import EmailField from "./EmailField";
 
@@ -27,7 +27,6 @@ const STEPS = {
 export default function PasswordForm({ accounts, step, email, onStep }) {
   const { schema, action, password, other } = STEPS[step];
   const form = useSchemaForm(schema, { email, password: "" });
-  const { errors, isSubmitting } = form.formState;
   const submit = form.submit(accounts[step]);
   const goTo = (next) => onStep(next, form.getValues("email"));
 
@@ -48,8 +47,7 @@ export default function PasswordForm({ accounts, step, email, onStep }) {
         onSubmitEditing={submit}
         {...password}
       />
-      <Notice tone="danger" message={errors.root?.message} />
-      <Button label={action} busy={isSubmitting} onPress={submit} />
+      <SubmitButton form={form} label={action} onPress={submit} />
       <View>
         <Button
           compact

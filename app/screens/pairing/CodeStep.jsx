@@ -9,6 +9,7 @@ import { warn } from "../../utils/haptics";
 import ChooseAnother from "./ChooseAnother";
 import styles from "./CodeStep.styles";
 import StepScreen from "./StepScreen";
+import useHasRoom from "./useHasRoom";
 import useSecondsLeft from "./useSecondsLeft";
 
 function describeWrongCode({ message, triesLeft }) {
@@ -20,6 +21,7 @@ export default function CodeStep({ pairing, session }) {
   const form = useSchemaForm(codeForm, { code: "" });
   const secondsBlocked = useSecondsLeft(session.blockedUntil);
   const isBlocked = secondsBlocked > 0;
+  const hasRoom = useHasRoom();
 
   const pair = form.handleSubmit(async ({ code }) => {
     try {
@@ -48,7 +50,7 @@ export default function CodeStep({ pairing, session }) {
             disabled={isBlocked}
             onPress={pair}
           />
-          <ChooseAnother pairing={pairing} />
+          {hasRoom && <ChooseAnother pairing={pairing} />}
         </>
       }
     >
@@ -66,6 +68,7 @@ export default function CodeStep({ pairing, session }) {
           Too many wrong codes. Try again in {secondsBlocked} s.
         </Text>
       )}
+      {!hasRoom && <ChooseAnother pairing={pairing} />}
     </StepScreen>
   );
 }

@@ -1,5 +1,5 @@
-import Button from "../../components/Button";
 import CameraDetailsForm from "../../components/CameraDetailsForm";
+import SubmitButton from "../../components/SubmitButton";
 import useCameraDetailsForm from "../../hooks/useCameraDetailsForm";
 import StepScreen from "./StepScreen";
 
@@ -14,13 +14,7 @@ export default function NameStep({ pairing, session }) {
       icon="pricetag-outline"
       title="Name your camera"
       message={`${model} · ${serial} · firmware ${firmware}`}
-      footer={
-        <Button
-          label="Save camera"
-          busy={form.formState.isSubmitting}
-          onPress={save}
-        />
-      }
+      footer={<SubmitButton form={form} label="Save camera" onPress={save} />}
     >
       <CameraDetailsForm form={form} onSubmit={save} />
     </StepScreen>

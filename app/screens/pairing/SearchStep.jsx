@@ -17,6 +17,18 @@ const CHOOSING = {
   message: "Its name is printed on the label, above the pairing code.",
 };
 
+/** Cameras that are in the user's list already go last, with the name they have there. */
+function newOnesFirst(found, known) {
+  const nearby = found.map((camera) => ({
+    camera,
+    knownAs: known.find(({ serial }) => serial === camera.serial)?.name,
+  }));
+  return [
+    ...nearby.filter(({ knownAs }) => !knownAs),
+    ...nearby.filter(({ knownAs }) => knownAs),
+  ];
+}
+
 export default function SearchStep({ pairing, session }) {
   const known = useCameras();
   const { cameras, busy } = session;
@@ -36,13 +48,11 @@ export default function SearchStep({ pairing, session }) {
     >
       {hasFound && (
         <Section>
-          {cameras.map((camera) => (
+          {newOnesFirst(cameras, known).map(({ camera, knownAs }) => (
             <NearbyCamera
               key={camera.serial}
               camera={camera}
-              knownAs={
-                known.find(({ serial }) => serial === camera.serial)?.name
-              }
+              knownAs={knownAs}
               onPress={() => pairing.choose(camera.serial)}
             />
           ))}

@@ -41,7 +41,7 @@ export default function StepScreen({
         busy={busy}
         title={title}
         message={message}
-        style={styles.heading}
+        style={[styles.heading, !hasRoom && styles.tight]}
       />
       {children}
     </Screen>

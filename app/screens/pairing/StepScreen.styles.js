@@ -11,4 +11,5 @@ export default StyleSheet.create({
   },
   reached: { backgroundColor: colors.accent },
   heading: { flexGrow: 0, paddingHorizontal: 0, paddingBottom: spacing.gap },
+  tight: { gap: spacing.tiny, paddingTop: 0, paddingBottom: 0 },
 });

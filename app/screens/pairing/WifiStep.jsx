@@ -1,4 +1,4 @@
-import Button from "../../components/Button";
+import SubmitButton from "../../components/SubmitButton";
 import WifiDetailsForm from "../../components/WifiDetailsForm";
 import useWifiDetailsForm from "../../hooks/useWifiDetailsForm";
 import StepScreen from "./StepScreen";
@@ -14,7 +14,8 @@ export default function WifiStep({ pairing, session }) {
       title="Choose its WiFi"
       message="Live view and files travel over WiFi. You can change this later."
       footer={
-        <Button
+        <SubmitButton
+          form={form}
           label={session.busy ? "Telling the camera…" : "Continue"}
           busy={session.busy}
           onPress={send}

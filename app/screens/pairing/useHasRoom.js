@@ -1,7 +1,6 @@
 import { useSyncExternalStore } from "react";
 import { Keyboard, useWindowDimensions } from "react-native";
-
-const ROOMY_HEIGHT = 640;
+import { ROOMY_HEIGHT } from "../../components/Emblem";
 
 function subscribe(onChange) {
   const listeners = ["keyboardDidShow", "keyboardDidHide"].map((event) =>

@@ -1,9 +1,8 @@
 import { LIMITS } from "@gloaming/modules/rules";
 import { useEffect } from "react";
-import Button from "../../components/Button";
 import FormField from "../../components/FormField";
-import Notice from "../../components/Notice";
 import Screen from "../../components/Screen";
+import SubmitButton from "../../components/SubmitButton";
 import useCamera from "../../hooks/useCamera";
 import useLeaveGuard from "../../hooks/useLeaveGuard";
 import useServices from "../../hooks/useServices";
@@ -19,11 +18,7 @@ export default function NewPlacementScreen({ route, navigation }) {
   const camera = useCamera(cameraId);
   const draft = usePlacementDraft();
   const photo = usePhotoChoice();
-  const {
-    errors,
-    isSubmitting,
-    isSubmitSuccessful: isSaved,
-  } = draft.form.formState;
+  const { isSubmitting, isSubmitSuccessful: isSaved } = draft.form.formState;
 
   // Going back waits for the render in which the guard has been lifted.
   useLeaveGuard(!isSaved && (draft.hasChanges || Boolean(photo.uri)));
@@ -41,15 +36,13 @@ export default function NewPlacementScreen({ route, navigation }) {
       title="New placement"
       subtitle={camera.name}
       footer={
-        <>
-          <Notice tone="danger" message={errors.root?.message} />
-          <Button
-            label="Save placement"
-            busy={isSubmitting || isSaved}
-            disabled={photo.busy || !(draft.position || draft.isTyping)}
-            onPress={save}
-          />
-        </>
+        <SubmitButton
+          form={draft.form}
+          label="Save placement"
+          busy={isSubmitting || isSaved}
+          disabled={photo.busy || !(draft.position || draft.isTyping)}
+          onPress={save}
+        />
       }
     >
       <PositionField draft={draft} />

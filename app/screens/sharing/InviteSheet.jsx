@@ -1,7 +1,6 @@
 import { inviteForm } from "@gloaming/modules/rules";
 import { useController } from "react-hook-form";
 import FormSheet from "../../components/FormSheet";
-import Notice from "../../components/Notice";
 import OfflineNotice from "../../components/OfflineNotice";
 import useSchemaForm from "../../hooks/useSchemaForm";
 import useServices from "../../hooks/useServices";
@@ -39,7 +38,6 @@ export default function InviteSheet({ cameraId, onClose }) {
         hint="We email them a link. They don't need an account yet."
       />
       <RoleChoice value={role.value} onChange={role.onChange} />
-      <Notice tone="danger" message={form.formState.errors.root?.message} />
     </FormSheet>
   );
 }

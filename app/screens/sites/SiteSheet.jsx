@@ -1,7 +1,6 @@
 import { siteForm } from "@gloaming/modules/rules";
 import FormField from "../../components/FormField";
 import FormSheet from "../../components/FormSheet";
-import Notice from "../../components/Notice";
 import useSchemaForm from "../../hooks/useSchemaForm";
 import useServices from "../../hooks/useServices";
 
@@ -31,7 +30,6 @@ export default function SiteSheet({ site, onClose }) {
         autoFocus
         onSubmitEditing={save}
       />
-      <Notice tone="danger" message={form.formState.errors.root?.message} />
     </FormSheet>
   );
 }

@@ -6,7 +6,6 @@ import {
 import { useWatch } from "react-hook-form";
 import Button from "../../../components/Button";
 import FormSheet from "../../../components/FormSheet";
-import Notice from "../../../components/Notice";
 import Section from "../../../components/Section";
 import useSchemaForm from "../../../hooks/useSchemaForm";
 import DayPicker from "./DayPicker";
@@ -22,7 +21,6 @@ const EVERY_NIGHT = {
 export default function WindowSheet({ schedule, index, onSave, onClose }) {
   const existing = schedule[index];
   const form = useSchemaForm(scheduleWindowSchema, existing ?? EVERY_NIGHT);
-  const { errors } = form.formState;
   const typed = useWatch({ control: form.control });
 
   const scheduleWith = (...windows) => [
@@ -55,7 +53,6 @@ export default function WindowSheet({ schedule, index, onSave, onClose }) {
           detail={crossesMidnight(typed) && "On the next day"}
         />
       </Section>
-      <Notice tone="danger" message={errors.root?.message} />
       {existing && (
         <Button
           variant="danger"

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useCallback, useSyncExternalStore } from "react";
+import { useEffect, useState } from "react";
 import { View } from "react-native";
 import {
   SafeAreaInsetsContext,
@@ -14,27 +14,40 @@ import DownloadProgress from "./DownloadProgress";
 
 const PHASES_BY_URGENCY = ["saving", "finished", "paused", "waiting"];
 
-const mostUrgent = ({ batches }) =>
-  PHASES_BY_URGENCY.map((phase) =>
-    batches.find((batch) => batch.phase === phase),
-  ).find(Boolean);
+const UNDOCKED_SCREENS = ["Downloads", "LiveView"];
 
-function useIsQueueOpen() {
-  const navigation = useNavigation();
-  return useSyncExternalStore(
-    useCallback(
-      (onChange) => navigation.addListener("state", onChange),
-      [navigation],
-    ),
-    () =>
-      navigation.isReady() &&
-      navigation.getCurrentRoute()?.name === "Downloads",
+const isSaving = (batch) => batch.phase === "saving";
+
+/** The most urgent batch. A camera's screens leave out the idle ones of other cameras. */
+function batchFor(route, batches) {
+  if (UNDOCKED_SCREENS.includes(route?.name)) return undefined;
+  const cameraId = route?.params?.cameraId;
+  const relevant = batches.filter(
+    (batch) => !cameraId || batch.cameraId === cameraId || isSaving(batch),
   );
+  return PHASES_BY_URGENCY.map((phase) =>
+    relevant.find((batch) => batch.phase === phase),
+  ).find(Boolean);
 }
 
-function Dock({ insets }) {
+function useCurrentRoute() {
   const navigation = useNavigation();
-  const batch = useStore(useServices().sdCard.downloads.store, mostUrgent);
+  const [route, setRoute] = useState();
+  useEffect(
+    () =>
+      navigation.addListener("state", () =>
+        setRoute(navigation.getCurrentRoute()),
+      ),
+    [navigation],
+  );
+  return route;
+}
+
+function Dock({ route, insets }) {
+  const navigation = useNavigation();
+  const batch = useStore(useServices().sdCard.downloads.store, ({ batches }) =>
+    batchFor(route, batches),
+  );
   const paddingBottom = Math.max(insets.bottom, spacing.gap);
 
   return (
@@ -57,13 +70,14 @@ function Dock({ insets }) {
 /** Docks the queue's progress below every screen, where it can cover no control. */
 export default function DownloadBar({ children }) {
   const { store } = useServices().sdCard.downloads;
-  // Only the phase is watched here, so that progress does not redraw the screens.
-  const phase = useStore(store, (state) => mostUrgent(state)?.phase);
-  const isQueueOpen = useIsQueueOpen();
+  const route = useCurrentRoute();
   const insets = useSafeAreaInsets();
-  useKeepAwake(phase === "saving");
+  // Only yes and no are watched here, so that progress does not redraw the screens.
+  const isDocked = useStore(store, ({ batches }) =>
+    Boolean(batchFor(route, batches)),
+  );
+  useKeepAwake(useStore(store, ({ batches }) => batches.some(isSaving)));
 
-  const isDocked = Boolean(phase) && !isQueueOpen;
   return (
     <View style={styles.app}>
       <SafeAreaInsetsContext
@@ -71,7 +85,7 @@ export default function DownloadBar({ children }) {
       >
         {children}
       </SafeAreaInsetsContext>
-      {isDocked && <Dock insets={insets} />}
+      {isDocked && <Dock route={route} insets={insets} />}
     </View>
   );
 }

@@ -57,6 +57,9 @@ test("the queue follows the user about, pauses, outlives the app and reports a b
   await saveNew(page);
 
   await button(page, "Back").click();
+  await button(page, "Live view").click();
+  await expect(page.getByRole("region", { name: "Downloads" })).toBeHidden();
+  await button(page, "Back").click();
   await button(page, "Back").click();
   await expect(page.getByText(/^Saving \d of 4/)).toBeVisible();
   await expect.poll(isAwake).toBe(true);

@@ -1,9 +1,7 @@
 import { useState } from "react";
-import { View } from "react-native";
 import Button from "../../../components/Button";
+import ChoiceList from "../../../components/ChoiceList";
 import Notice from "../../../components/Notice";
-import Row from "../../../components/Row";
-import Section from "../../../components/Section";
 import Sheet from "../../../components/Sheet";
 import Spinner from "../../../components/Spinner";
 import useAction from "../../../hooks/useAction";
@@ -11,7 +9,6 @@ import useServices from "../../../hooks/useServices";
 import { describeAmount, describeWait } from "../../../utils/fileWords";
 import { countOf, formatBytes } from "../../../utils/format";
 import useSaveFiles from "../actions/useSaveFiles";
-import Tick from "../Tick";
 import useLoaded from "../useLoaded";
 
 /** Everything not saved, and beside it just the new files, if that is a different choice. */
@@ -25,6 +22,12 @@ async function planChoices(downloads, cameraId, unsaved, newAfterId) {
   }
   return choices;
 }
+
+const toOption = ({ label, files, bytes, seconds }, position) => ({
+  value: position,
+  label,
+  detail: `${describeAmount(files.length, bytes)} · ${describeWait(seconds)}`,
+});
 
 function Choices({ cameraId, choices, onClose }) {
   const [position, setPosition] = useState(0);
@@ -42,21 +45,12 @@ function Choices({ cameraId, choices, onClose }) {
 
   return (
     <>
-      <Section>
-        <View role="radiogroup" aria-label="What to save">
-          {choices.map((choice, index) => (
-            <Row
-              key={choice.label}
-              role="radio"
-              aria-checked={choice === chosen}
-              label={choice.label}
-              detail={`${describeAmount(choice.files.length, choice.bytes)} · ${describeWait(choice.seconds)}`}
-              right={<Tick checked={choice === chosen} />}
-              onPress={() => setPosition(index)}
-            />
-          ))}
-        </View>
-      </Section>
+      <ChoiceList
+        label="What to save"
+        options={choices.map(toOption)}
+        value={choices.indexOf(chosen)}
+        onChange={setPosition}
+      />
       <Notice
         tone="danger"
         message={chosen.fits ? saving.error?.message : noRoom}

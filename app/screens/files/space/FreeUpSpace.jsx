@@ -34,7 +34,7 @@ const GROUPS = [
 ];
 
 /** Deletes from the card only what this phone has a checked copy of. */
-export default function FreeUpSpace({ route }) {
+export default function FreeUpSpace({ navigation, route }) {
   const { cameraId } = route.params;
   const { card, index } = useCard(cameraId);
   const { value: plan, error } = useLoaded(card.planFreeUp, index);
@@ -90,7 +90,13 @@ export default function FreeUpSpace({ route }) {
           icon="checkmark-done"
           title="No saved files on the card"
           message="Only files that this phone has saved and checked can be cleared from here."
-        />
+        >
+          <Button
+            variant="outline"
+            label="Open Files"
+            onPress={() => navigation.popTo("Files", { cameraId })}
+          />
+        </EmptyState>
       )}
     </Screen>
   );

@@ -2,6 +2,7 @@ import { registerRootComponent } from "expo";
 import App from "../app/App";
 import Desk from "./desk/Desk";
 import { connectPhone } from "./desk/connectPhone.js";
+import { obeyScrollLocks } from "./desk/obeyScrollLocks.js";
 import { browserStandIns } from "./stand-ins/browser.js";
 
 const DESK_MIN_WIDTH = 1000;
@@ -18,6 +19,7 @@ const phoneId =
 sessionStorage.setItem("phone", phoneId);
 
 async function showPhone() {
+  obeyScrollLocks();
   const platform = browserStandIns(await connectPhone(workbenchUrl, phoneId));
   registerRootComponent(() => <App platform={platform} />);
 }

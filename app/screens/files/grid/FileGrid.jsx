@@ -41,16 +41,17 @@ export default function FileGrid({
     viewHeight: view.height,
   });
   const grid = { layout, metrics, scroll, selection, now };
-  const dragToSelect = useDragSelect(grid);
+  const { gesture, isDragging } = useDragSelect(grid);
   useImperativeHandle(ref, () => ({ scrollToTop: () => scroll.scrollTo(0) }));
 
   return (
     <View style={styles.grid} onLayout={onViewLayout}>
-      <GestureDetector gesture={dragToSelect} touchAction="pan-y">
+      <GestureDetector gesture={gesture} touchAction="pan-y">
         <View collapsable={false} style={styles.grid}>
           <Animated.ScrollView
             ref={scrollerRef}
             testID="file-grid"
+            scrollEnabled={!isDragging}
             onScroll={scroll.onScroll}
             scrollEventThrottle={1}
             showsVerticalScrollIndicator={false}

@@ -1,6 +1,5 @@
 import { select } from "@gloaming/modules/sd-card";
 import { useEffect, useEffectEvent, useState } from "react";
-import { Platform } from "react-native";
 import { Gesture } from "react-native-gesture-handler";
 import { clamp } from "react-native-reanimated";
 import { tick } from "../../../utils/haptics";
@@ -15,25 +14,11 @@ function edgePull(y, viewHeight) {
   return clamp(intoEdge / EDGE_POINTS, -1, 1);
 }
 
-/** On the phone an active gesture stops the scroll view by itself. A browser has to be told. */
-function useTouchScrollLock(isLocked) {
-  const onMove = useEffectEvent((event) => {
-    if (isLocked && event.cancelable) event.preventDefault();
-  });
-  useEffect(() => {
-    if (Platform.OS !== "web") return;
-    const listener = (event) => onMove(event);
-    document.addEventListener("touchmove", listener, { passive: false });
-    return () => document.removeEventListener("touchmove", listener);
-  }, []);
-}
-
 /** Hold a tile, then drag over others to select them. Near an edge the grid scrolls on. */
 export default function useDragSelect({ layout, metrics, scroll, selection }) {
   const [begun, setDrag] = useState(null);
   // Tile numbers mean other files once the layout has changed, so that ends the drag.
   const drag = begun?.layout === layout ? begun : null;
-  useTouchScrollLock(drag !== null);
 
   function tileUnder({ x, y }) {
     if (layout.height === 0) return null;
@@ -73,10 +58,11 @@ export default function useDragSelect({ layout, metrics, scroll, selection }) {
     return () => clearInterval(timer);
   }, [isCreeping]);
 
-  return Gesture.Pan()
+  const gesture = Gesture.Pan()
     .runOnJS(true)
     .activateAfterLongPress(LONG_PRESS_MS)
     .onStart(start)
     .onUpdate((finger) => drag && reach(finger, drag))
     .onFinalize(() => setDrag(null));
+  return { gesture, isDragging: drag !== null };
 }

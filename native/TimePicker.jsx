@@ -1,7 +1,8 @@
 import DateTimePicker, {
   DateTimePickerAndroid,
 } from "@react-native-community/datetimepicker";
-import { format, parse } from "date-fns";
+import { format } from "date-fns/format";
+import { parse } from "date-fns/parse";
 import { Platform, Pressable, Text } from "react-native";
 
 const TIME_FORMAT = "HH:mm";

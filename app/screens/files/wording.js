@@ -1,10 +1,8 @@
 import { dateOf, timeOf, todayAtCamera } from "@gloaming/modules/sd-card";
-import {
-  differenceInCalendarDays,
-  format,
-  isSameYear,
-  parseISO,
-} from "date-fns";
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { format } from "date-fns/format";
+import { isSameYear } from "date-fns/isSameYear";
+import { parseISO } from "date-fns/parseISO";
 
 /** "Today", "Yesterday", "Tue 5 Jan" or "3 Nov 2026", as they are where the camera hangs. */
 export function describeDay(file, nowMs) {

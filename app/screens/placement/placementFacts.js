@@ -1,4 +1,4 @@
-import { format } from "date-fns";
+import { format } from "date-fns/format";
 import { formatCount } from "../../utils/format";
 
 export const formatDay = (time) => format(time, "d\u00a0MMM\u00a0yyyy");

@@ -1,4 +1,4 @@
-import { format } from "date-fns";
+import { format } from "date-fns/format";
 import ActionRow from "../../components/ActionRow";
 import useConfirmedAction from "../../hooks/useConfirmedAction";
 import useServices from "../../hooks/useServices";

@@ -12,7 +12,8 @@ export async function longPoll(
   response,
 ) {
   const watch = services.store.wakeups.watch(session.userId);
-  let hasGivenUp = wait === 0;
+  // The caller may have hung up while its session was being checked.
+  let hasGivenUp = wait === 0 || response.closed;
   const mayWait = () => !hasGivenUp && !services.stopping.aborted;
   function giveUp() {
     hasGivenUp = true;

@@ -16,7 +16,8 @@ function pack(json) {
   if (text.length < ONE_PACKET_BYTES) return { headers, body: text };
   return {
     headers: { ...headers, "Content-Encoding": "gzip" },
-    body: gzipSync(encodeText(text)),
+    // Edits are mostly random ids, which more effort would not shrink.
+    body: gzipSync(encodeText(text), { level: 1 }),
   };
 }
 

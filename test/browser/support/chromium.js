@@ -3,6 +3,26 @@ import { delimiter, join } from "node:path";
 
 const NAMES = ["chromium", "chromium-browser", "google-chrome"];
 
+// This list replaces Playwright's own.
+const UNWANTED_FEATURES = [
+  // Each new phone would start renderers for an address bar that nobody sees.
+  "WebUIOmniboxPopup",
+  "WebUIOmniboxAimPopup",
+  "PreloadTopChromeWebUI",
+  "SpareRendererForSitePerProcess",
+  // These call out to the internet.
+  "AimEnabled",
+  "MediaRouter",
+  "NetworkTimeServiceQuerying",
+  "OptimizationHints",
+  "PreconnectToSearch",
+  // These get in the way of driving a page.
+  "AvoidUnnecessaryBeforeUnloadCheckSync",
+  "DestroyProfileOnBrowserClose",
+  "HttpsUpgrades",
+  "PaintHolding",
+];
+
 function findChromium() {
   const found =
     process.env.CHROMIUM_PATH ??
@@ -17,5 +37,9 @@ function findChromium() {
 
 export const launchOptions = {
   executablePath: findChromium(),
-  args: ["--disable-gpu", "--disable-quic"],
+  args: [
+    "--disable-gpu",
+    "--disable-quic",
+    `--disable-features=${UNWANTED_FEATURES.join(",")}`,
+  ],
 };

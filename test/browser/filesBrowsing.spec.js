@@ -65,13 +65,11 @@ test("an empty card, a new capture and a missing card each show as they happen",
   await button(page, "Show all files").click();
 
   camera.insertCard(CARD_CASES.clockReset);
-  await button(page, "Refresh").click();
   await expect(page.getByRole("heading", { level: 2 }).first()).toHaveText(
     /1970/,
   );
 
   camera.ejectCard();
-  await button(page, "Refresh").click();
   await expect(page.getByRole("heading", { name: "No SD card" })).toBeVisible();
 });
 

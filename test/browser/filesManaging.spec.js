@@ -88,6 +88,7 @@ test("Free up space offers only checked copies, and older ones need their own ti
     await selectTiles(page, position);
     await button(page, "Save").click();
     await button(page, "Dismiss").click();
+    await expect(button(page, "Dismiss")).toBeHidden();
   }
   await connectAndSave(3);
   await page.reload();

@@ -4,7 +4,8 @@ const STEPS = { increment: 1, decrement: -1 };
 export default function adjustable({ label, value, max, text, onStep }) {
   return {
     accessible: true,
-    role: "slider",
+    // iOS gives VoiceOver no steps for role="slider".
+    accessibilityRole: "adjustable",
     "aria-label": label,
     "aria-valuemin": 0,
     "aria-valuemax": max,

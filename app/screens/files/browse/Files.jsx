@@ -128,6 +128,8 @@ export default function Files({ navigation, route }) {
             refreshing={refresh.busy}
             onRefresh={refresh.run}
             tintColor={colors.accent}
+            colors={[colors.accent]}
+            progressBackgroundColor={colors.raised}
           />
         }
       />

@@ -4,10 +4,12 @@ import { spacing } from "../../../theme";
 export default StyleSheet.create({
   top: {
     flexDirection: "row",
+    flexWrap: "wrap",
     alignItems: "center",
+    justifyContent: "space-between",
     gap: spacing.small,
     paddingVertical: spacing.gap,
   },
-  name: { flex: 1 },
+  name: { maxWidth: "100%" },
   facts: { flexDirection: "row", flexWrap: "wrap" },
 });

@@ -4,6 +4,11 @@ import { listenOnLoopback } from "./listen.js";
 
 /** Each check throws one line that says what to do. */
 export async function checkPorts(ports) {
+  if (
+    !ports.every((port) => Number.isInteger(port) && port > 0 && port < 2 ** 16)
+  ) {
+    throw new Error("--port takes a port number, such as 9081.");
+  }
   for (const port of ports) {
     const probe = await listenOnLoopback(undefined, port).catch(() => {
       throw new Error(

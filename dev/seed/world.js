@@ -112,12 +112,13 @@ export async function seed(stack, { cardDir } = {}) {
   }
   const isKnownDatabase = lastRun.owner?.userId === accounts.owner.userId;
   const records = await recordsOf(accounts.owner, "camera");
-  for (const plan of PAIRED_CAMERAS) {
-    await ensureCamera(stack, accounts, plan, { records, isKnownDatabase });
-  }
+  // These come first, so that a newcomer's scan lists them on top.
   for (const options of UNPAIRED_CAMERAS) {
     const camera = await stack.farm.add(options);
     if (!isKnownDatabase) camera.pressReset();
+  }
+  for (const plan of PAIRED_CAMERAS) {
+    await ensureCamera(stack, accounts, plan, { records, isKnownDatabase });
   }
   await chooseFirstCard(stack.farm, cardDir);
   stack.inbox.messages.length = 0;

@@ -8,6 +8,8 @@ import Icon from "../../components/Icon";
 import Text from "../../components/Text";
 import styles from "./CameraReadings.styles";
 
+const LOOKS_FULL_PCT = 75;
+
 function Reading({ icon, name = "", text, tone }) {
   return (
     <View
@@ -26,9 +28,15 @@ function Reading({ icon, name = "", text, tone }) {
 
 function batteryReading(status) {
   const text = `${status.batteryPct}%`;
-  return isBatteryLow(status)
-    ? { icon: "battery-dead-outline", text: `${text} Low`, tone: "danger" }
-    : { icon: "battery-half-outline", text };
+  if (isBatteryLow(status)) {
+    return {
+      icon: "battery-dead-outline",
+      text: `${text} Low`,
+      tone: "danger",
+    };
+  }
+  const level = status.batteryPct >= LOOKS_FULL_PCT ? "full" : "half";
+  return { icon: `battery-${level}-outline`, text };
 }
 
 function storageReading(status) {

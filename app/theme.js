@@ -55,7 +55,7 @@ export const type = {
 export const TAP_SIZE = 44;
 
 /** On a tablet, forms and lists stay in a column this wide. */
-export const CONTENT_WIDTH = 640;
+const CONTENT_WIDTH = 640;
 
 export const contentColumn = {
   width: "100%",

@@ -2,7 +2,7 @@
 // the cursor was issued.
 const CURSOR = /^(\d{1,15})\.(\d{1,15})\.(\d{1,15})\.([\w-]+)$/;
 
-export const START = { position: 0, seq: 0 };
+const START = { position: 0, seq: 0 };
 
 export const writeCursor = (position, { floor, seq, nonce }) =>
   [position, floor, seq, nonce].join(".");

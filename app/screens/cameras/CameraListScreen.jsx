@@ -1,16 +1,16 @@
 import { useNavigation } from "@react-navigation/native";
-import { RefreshControl, View } from "react-native";
+import { View } from "react-native";
 import Button from "../../components/Button";
 import CardList from "../../components/CardList";
 import IconButton from "../../components/IconButton";
 import InvitationBanner from "../../components/InvitationBanner";
+import PullToRefresh from "../../components/PullToRefresh";
 import RefusedEdits from "../../components/RefusedEdits";
 import Screen from "../../components/Screen";
 import SyncLine from "../../components/SyncLine";
 import useAction from "../../hooks/useAction";
 import useNow from "../../hooks/useNow";
 import useServices from "../../hooks/useServices";
-import { colors } from "../../theme";
 import CameraCard from "./CameraCard";
 import CameraFilters from "./CameraFilters";
 import styles from "./CameraListScreen.styles";
@@ -59,15 +59,7 @@ export default function CameraListScreen() {
         records={filter.cameras}
         renderCard={(camera) => <CameraCard camera={camera} now={now} />}
         empty={<NoCameras filter={filter} onAdd={addCamera} />}
-        refreshControl={
-          <RefreshControl
-            refreshing={refresh.busy}
-            onRefresh={refresh.run}
-            tintColor={colors.accent}
-            colors={[colors.accent]}
-            progressBackgroundColor={colors.raised}
-          />
-        }
+        refreshControl={<PullToRefresh action={refresh} />}
       >
         <InvitationBanner />
         <RefusedEdits homeless />

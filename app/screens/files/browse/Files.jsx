@@ -1,9 +1,8 @@
 import { filterByHour, NO_FILTER } from "@gloaming/modules/sd-card";
 import { useCallback, useEffect, useMemo, useRef, useState } from "react";
-import { RefreshControl } from "react-native";
 import PillRow from "../../../components/PillRow";
+import PullToRefresh from "../../../components/PullToRefresh";
 import Screen from "../../../components/Screen";
-import { colors } from "../../../theme";
 import { describeAmount } from "../../../utils/fileWords";
 import { formatCount } from "../../../utils/format";
 import CardActions from "../actions/CardActions";
@@ -123,15 +122,7 @@ export default function Files({ navigation, route }) {
         empty={
           <NoMatches filter={filter} onClear={() => changeFilter(NO_FILTER)} />
         }
-        refreshControl={
-          <RefreshControl
-            refreshing={refresh.busy}
-            onRefresh={refresh.run}
-            tintColor={colors.accent}
-            colors={[colors.accent]}
-            progressBackgroundColor={colors.raised}
-          />
-        }
+        refreshControl={<PullToRefresh action={refresh} />}
       />
     </Screen>
   );

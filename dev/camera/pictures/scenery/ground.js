@@ -34,7 +34,7 @@ export function rows(fromY, toY, draw) {
   return draw(fromY) + rows(fromY + 7 + 15 * scaleAt(fromY), toY, draw);
 }
 
-export function tuft({ random }, x, y, height) {
+function tuft({ random }, x, y, height) {
   return repeat(7, () => {
     const tall = height * random.between(0.5, 1.2);
     const lean = tall * random.between(-0.55, 0.55);

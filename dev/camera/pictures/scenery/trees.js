@@ -15,10 +15,7 @@ const LEAF_COLOURS = ["#1f3d22", "#31582a", "#4d7530", "#7a963c"];
 const BARK = { dark: "#241c16", middle: "#45372a", light: "#7a6850" };
 
 /** A mass of leaves, lighter towards its top. */
-export function foliage(
-  { paint, random },
-  { x, y, radius, distance, leafSize },
-) {
+function foliage({ paint, random }, { x, y, radius, distance, leafSize }) {
   const perColour = Math.min(170, 2.4 * (radius / leafSize) ** 2);
   return LEAF_COLOURS.map((colour, layer) => {
     const leaves = repeat(perColour * (1 - layer * 0.2), () => {

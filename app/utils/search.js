@@ -1,7 +1,6 @@
-const ACCENTS = /[\u0300-\u036f]/g;
+import { deburr } from "es-toolkit/string";
 
-const fold = (text) =>
-  text.normalize("NFKD").replace(ACCENTS, "").toLowerCase();
+const fold = (text) => deburr(text.normalize("NFKC")).toLowerCase();
 
 /** The cameras or sites that match every word searched for: part of a name or site, or a whole serial. */
 export function searchIn(records, search) {

@@ -1,14 +1,12 @@
+import { deburr } from "es-toolkit/string";
 import { shallow } from "zustand/vanilla/shallow";
 import { rowsWhere } from "./rowsWhere.js";
 
 const NUMBER_WIDTH = 10;
-const ACCENTS = /[\u0300-\u036f]/g;
 
 /** Puts "Oak 2" before "oak 10". On Android, Intl.Collator calls into Java for each comparison. */
 const sortKeyOf = ({ name, id }) =>
-  `${name
-    .normalize("NFD")
-    .replace(ACCENTS, "")
+  `${deburr(name)
     .toLowerCase()
     .replace(/\d+/g, (digits) => digits.padStart(NUMBER_WIDTH, "0"))}\0${id}`;
 

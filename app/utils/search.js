@@ -1,6 +1,6 @@
 import { deburr } from "es-toolkit/string";
 
-const fold = (text) => deburr(text.normalize("NFKC")).toLowerCase();
+const fold = (text) => deburr(text.normalize("NFKD")).toLowerCase();
 
 /** The cameras or sites that match every word searched for: part of a name or site, or a whole serial. */
 export function searchIn(records, search) {

@@ -6,7 +6,7 @@ const NUMBER_WIDTH = 10;
 
 /** Puts "Oak 2" before "oak 10". On Android, Intl.Collator calls into Java for each comparison. */
 const sortKeyOf = ({ name, id }) =>
-  `${deburr(name)
+  `${deburr(name.normalize("NFD"))
     .toLowerCase()
     .replace(/\d+/g, (digits) => digits.padStart(NUMBER_WIDTH, "0"))}\0${id}`;
 

@@ -7,11 +7,11 @@ export const WEB_BUILD = join(ROOT, "dev/dist");
 export default async function buildForBrowser(flags = []) {
   await runExpo([
     "export",
+    ...flags,
     "-p",
     "web",
     "--output-dir",
     "dist",
-    ...flags,
     "dev",
   ]);
 }

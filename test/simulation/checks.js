@@ -50,13 +50,28 @@ export async function checkDevice({ account, phone }, served, journal) {
   }
 }
 
-/** Each edit got one verdict, and nobody was sent a camera they were never offered. */
-export function checkTraffic({ shown, answered, sentTo, offeredTo }) {
+/** Each edit got one verdict. */
+export function checkVerdicts({ shown, answered }) {
   for (const id of shown) assert.ok(answered.has(id), "An edit was never sent");
   for (const { edit, verdicts } of answered.values()) {
     assert.equal(verdicts.size, 1, `A ${edit.type} was judged twice`);
   }
-  for (const pair of sentTo) assert.ok(offeredTo.has(pair), "A camera leaked");
+}
+
+/** Nobody was sent a camera they were never offered. One paired twice may be offered by either id. */
+export async function checkLeaks(cluster, { sentTo, offeredTo }) {
+  for (const pair of sentTo) {
+    if (offeredTo.has(pair)) continue;
+    const [userId, cameraId] = pair.split(" ");
+    const otherIds = await cluster.query(
+      `SELECT id FROM cameras WHERE "mergedInto" = $1`,
+      [cameraId],
+    );
+    assert.ok(
+      otherIds.some(({ id }) => offeredTo.has(`${userId} ${id}`)),
+      "A camera leaked",
+    );
+  }
 }
 
 const TABLES = {

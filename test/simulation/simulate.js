@@ -8,7 +8,8 @@ import {
   checkDevice,
   checkEffects,
   checkFeed,
-  checkTraffic,
+  checkLeaks,
+  checkVerdicts,
 } from "./checks.js";
 import { startDevice } from "./device.js";
 import { createJournal } from "./journal.js";
@@ -98,7 +99,8 @@ async function check({ cluster, journal, accounts, devices }) {
       await checkDevice(device, served, journal);
     }
   }
-  checkTraffic(journal);
+  checkVerdicts(journal);
+  await checkLeaks(cluster, journal);
   await checkEffects(cluster, journal);
 }
 

@@ -1,35 +1,39 @@
 import { TextInput, View } from "react-native";
+import useInputFocus from "../hooks/useInputFocus";
 import styles from "./CodeField.styles";
 import FieldError from "./FieldError";
 import Text from "./Text";
 
-const PLACES = [0, 1, 2, 3, 4, 5];
+const DIGIT_INDEXES = [0, 1, 2, 3, 4, 5];
 
-const digitsIn = (text) =>
-  text.normalize("NFKC").replace(/\D/g, "").slice(0, PLACES.length);
+const extractDigits = (text) =>
+  text.normalize("NFKC").replace(/\D/g, "").slice(0, DIGIT_INDEXES.length);
 
-/** Six boxes under one see-through input, so that pasting and autofill work. */
+/** Six boxes under one transparent input, so that pasting and autofill work. */
 export default function CodeField({
   label,
   value,
   onChangeText,
   error,
   editable = true,
+  onBlur,
   ...input
 }) {
+  const { isFocused, focusHandlers } = useInputFocus(onBlur);
+
   return (
     <View style={styles.field}>
       <View>
         <View aria-hidden style={[styles.boxes, !editable && styles.locked]}>
-          {PLACES.map((place) => (
+          {DIGIT_INDEXES.map((index) => (
             <View
-              key={place}
+              key={index}
               style={[
                 styles.box,
-                editable && place === value.length && styles.next,
+                editable && index === value.length && styles.next,
               ]}
             >
-              <Text variant="display">{value[place]}</Text>
+              <Text variant="display">{value[index]}</Text>
             </View>
           ))}
         </View>
@@ -41,12 +45,17 @@ export default function CodeField({
           caretHidden
           readOnly={!editable}
           value={value}
-          onChangeText={(text) => onChangeText(digitsIn(text))}
+          onChangeText={(text) => onChangeText(extractDigits(text))}
           style={styles.input}
+          {...focusHandlers}
           {...input}
         />
       </View>
-      <FieldError message={error} style={styles.error} />
+      <FieldError
+        message={error}
+        isInputFocused={isFocused}
+        style={styles.error}
+      />
     </View>
   );
 }

@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { TextInput, View } from "react-native";
+import useInputFocus from "../hooks/useInputFocus";
 import { colors } from "../theme";
 import styles from "./Field.styles";
 import FieldError from "./FieldError";
@@ -21,7 +22,7 @@ export default function Field({
   style,
   ...input
 }) {
-  const [isFocused, setIsFocused] = useState(false);
+  const { isFocused, focusHandlers } = useInputFocus(onBlur);
   const [isRevealed, setIsRevealed] = useState(false);
 
   return (
@@ -42,12 +43,8 @@ export default function Field({
           placeholderTextColor={colors.placeholder}
           selectionColor={colors.accent}
           secureTextEntry={secret && !isRevealed}
-          onFocus={() => setIsFocused(true)}
-          onBlur={(event) => {
-            setIsFocused(false);
-            onBlur?.(event);
-          }}
           style={[styles.input, input.multiline && styles.multiline]}
+          {...focusHandlers}
           {...(secret && AS_TYPED)}
           {...(input.multiline && GROWING)}
           {...input}
@@ -62,7 +59,7 @@ export default function Field({
           />
         )}
       </View>
-      <FieldError message={error} />
+      <FieldError message={error} isInputFocused={isFocused} />
       {!error && Boolean(hint) && <Text variant="secondary">{hint}</Text>}
     </View>
   );

@@ -1,16 +1,15 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { use } from "react";
-import { KeyboardAvoidingView, ScrollView, View } from "react-native";
+import { KeyboardAvoidingView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import useOverflow from "../hooks/useOverflow";
 import Footer from "./Footer";
 import styles from "./Screen.styles";
 import ScreenTop from "./ScreenTop";
+import ScrollArea from "./ScrollArea";
 
 /** Keeps a screen clear of the notch, the home bar and the keyboard. */
 export default function Screen({ scroll = true, footer, children, ...top }) {
   const insets = useSafeAreaInsets();
-  const { overflows, measuring } = useOverflow();
   const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
   const clearsHomeBar = !isAboveTabBar && (scroll || Boolean(footer));
   const safeArea = {
@@ -25,17 +24,15 @@ export default function Screen({ scroll = true, footer, children, ...top }) {
       <View style={[styles.fill, safeArea]}>
         {Boolean(top.title) && <ScreenTop {...top} />}
         {scroll ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
-            {...measuring}
-          >
+          <ScrollArea contentStyle={styles.content} footer={footer}>
             {children}
-          </ScrollView>
+          </ScrollArea>
         ) : (
-          <View style={styles.fill}>{children}</View>
+          <>
+            <View style={styles.fill}>{children}</View>
+            <Footer>{footer}</Footer>
+          </>
         )}
-        <Footer ruled={scroll && overflows}>{footer}</Footer>
       </View>
     </KeyboardAvoidingView>
   );

@@ -5,7 +5,6 @@ import {
   Modal,
   Platform,
   Pressable,
-  ScrollView,
   View,
 } from "react-native";
 import {
@@ -13,10 +12,9 @@ import {
   useSafeAreaInsets,
 } from "react-native-safe-area-context";
 import { PromptsContext } from "../context/prompts";
-import useOverflow from "../hooks/useOverflow";
-import Footer from "./Footer";
 import IconButton from "./IconButton";
 import PromptLayer from "./PromptLayer";
+import ScrollArea from "./ScrollArea";
 import styles from "./Sheet.styles";
 import Text from "./Text";
 
@@ -29,7 +27,6 @@ const RISE = {
 
 function Panel({ title, onClose, footer, children }) {
   const insets = useSafeAreaInsets();
-  const { overflows, measuring } = useOverflow();
   const [drop] = useState(() => new Animated.Value(RISE_POINTS));
   useEffect(() => Animated.timing(drop, RISE).start(), [drop]);
 
@@ -51,14 +48,9 @@ function Panel({ title, onClose, footer, children }) {
         </Text>
         <IconButton icon="close" label="Close" onPress={onClose} />
       </View>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
-        {...measuring}
-      >
+      <ScrollArea contentStyle={styles.content} footer={footer}>
         {children}
-      </ScrollView>
-      <Footer ruled={overflows}>{footer}</Footer>
+      </ScrollArea>
     </Animated.View>
   );
 }

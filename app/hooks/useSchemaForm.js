@@ -13,7 +13,8 @@ export default function useSchemaForm(schema, defaultValues) {
       try {
         await save(values);
       } catch ({ field, message }) {
-        form.setError(field in defaultValues ? field : "root", { message });
+        const name = field in defaultValues ? field : "root";
+        form.setError(name, { message }, { shouldFocus: true });
       }
     });
 

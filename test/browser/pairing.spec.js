@@ -4,7 +4,9 @@ import { button } from "./support/controls.js";
 import { expect, expectAccessible, test } from "./support/fixtures.js";
 
 const CODE = "481516";
-const ABOVE_NUMBER_PAD = { width: 320, height: 330 };
+const VIEWPORT_WITH_KEYBOARD = { width: 320, height: 330 };
+// At 320 points, the name made from this serial wraps the instruction onto a second line.
+const WIDE_SERIAL = "GL25004444";
 
 const heading = (page, name) => page.getByRole("heading", { name });
 const listed = (page, camera) =>
@@ -17,6 +19,14 @@ async function openAddCamera({ stack, openPhone }, conditions) {
   if (conditions) await phone.set(conditions);
   await button(phone.page, "Add camera").first().click();
   return phone;
+}
+
+async function openCodeStep({ stack, openPhone }) {
+  const camera = await stack.farm.add({ code: CODE, serial: WIDE_SERIAL });
+  const { page } = await openAddCamera({ stack, openPhone });
+  await listed(page, camera).click();
+  await expect(page.getByLabel("Pairing code")).toBeFocused();
+  return page;
 }
 
 async function enterCode(page, code) {
@@ -96,14 +106,12 @@ test("acceptance 4: five wrong codes block entry for 60 s", async ({
     page.clock.setFixedTime(startedAt + second * 1000);
   await atSecond(0);
   await listed(page, camera).click();
-  await page.setViewportSize(ABOVE_NUMBER_PAD);
 
   for (const left of ["4 tries", "3 tries", "2 tries", "1 try"]) {
     await enterCode(page, "000000");
     await expect(page.getByRole("alert")).toHaveText(
       `That code was not right. ${left} left.`,
     );
-    await expect(page.getByRole("alert")).toBeInViewport({ ratio: 1 });
   }
   await enterCode(page, "000000");
   await expect(page.getByRole("timer")).toContainText("Try again in 60 s.");
@@ -119,6 +127,31 @@ test("acceptance 4: five wrong codes block entry for 60 s", async ({
   await atSecond(60);
   await expect(page.getByLabel("Pairing code")).toBeEditable();
   await expect(button(page, "Pair")).toBeEnabled();
+});
+
+test("a field error that appears with the keyboard open is scrolled into view", async ({
+  stack,
+  openPhone,
+}) => {
+  const page = await openCodeStep({ stack, openPhone });
+  await page.setViewportSize(VIEWPORT_WITH_KEYBOARD);
+
+  await enterCode(page, "000000");
+
+  await expect(page.getByRole("alert")).toBeInViewport({ ratio: 1 });
+});
+
+test("a focused field's error stays in view when the keyboard opens", async ({
+  stack,
+  openPhone,
+}) => {
+  const page = await openCodeStep({ stack, openPhone });
+  await enterCode(page, "000000");
+  await expect(page.getByRole("alert")).toBeVisible();
+
+  await page.setViewportSize(VIEWPORT_WITH_KEYBOARD);
+
+  await expect(page.getByRole("alert")).toBeInViewport({ ratio: 1 });
 });
 
 test("offline, a camera joins a local network after a mistyped password", async ({

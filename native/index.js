@@ -12,6 +12,7 @@ import location from "./location";
 import map from "./map";
 import secrets from "./secrets";
 import shareSheet from "./shareSheet";
+import temporaryFiles from "./temporaryFiles";
 import TimePicker from "./TimePicker";
 import WebView from "./WebView";
 import wifi from "./wifi";
@@ -33,6 +34,7 @@ export default {
   shareSheet,
   storage: AsyncStorage,
   systemSettings: { open: openSettings },
+  temporaryFiles,
   TimePicker,
   WebView,
   wifi,

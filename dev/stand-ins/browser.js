@@ -35,6 +35,7 @@ export function browserStandIns(phone) {
     secrets: createSecrets(browserShelf(`${phone.id}/secrets/`)),
     shareSheet: createShareSheet(phone, files),
     storage: createStorage(browserShelf(`${phone.id}/storage/`)),
+    temporaryFiles: { remove: async (uri) => URL.revokeObjectURL(uri) },
     TimePicker,
     WebView,
   };

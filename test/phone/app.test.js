@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native/pure";
+import { File, Paths } from "expo-file-system";
 import { AccessibilityInfo, Linking, NativeModules } from "react-native";
 import { tuneRadiosTo } from "./nativeModules/radios";
 import { buildFor } from "./support/build";
@@ -166,6 +167,11 @@ step("records placements from the GPS, and keeps the earlier one", async () => {
   await arriveAt("Earlier placement");
   await tap("Back");
   await tap("Back");
+});
+
+step("leaves no temporary copy of a mount photo in the cache", () => {
+  const files = Paths.cache.list().filter((entry) => entry instanceof File);
+  expect(files.map(({ name }) => name)).toEqual([]);
 });
 
 step("leaves the hotspot, and invites a friend", async () => {

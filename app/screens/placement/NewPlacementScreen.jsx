@@ -27,7 +27,7 @@ export default function NewPlacementScreen({ route, navigation }) {
   }, [isSaved, navigation]);
 
   const save = draft.form.submit(async (fields) => {
-    await mountPhotos.addPlacement({ ...fields, cameraId }, photo.uri);
+    await mountPhotos.addPlacement({ ...fields, cameraId }, photo.bytes);
     succeed();
   });
 

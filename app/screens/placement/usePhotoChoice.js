@@ -1,17 +1,22 @@
 import { useState } from "react";
 import useAction from "../../hooks/useAction";
+import usePlatform from "../../hooks/usePlatform";
 import { chooseMountPhoto, takeMountPhoto } from "./pickMountPhoto";
 
 export default function usePhotoChoice() {
-  const [uri, setUri] = useState(null);
-  const { run, busy, error } = useAction(async (pick) => setUri(await pick()));
+  const { temporaryFiles } = usePlatform();
+  const [photo, setPhoto] = useState(null);
+  const { run, busy, error } = useAction(async (pickPhoto) =>
+    setPhoto(await pickPhoto(temporaryFiles)),
+  );
 
   return {
-    uri,
+    uri: photo?.uri,
+    bytes: photo?.bytes,
     busy,
     error,
     take: () => run(takeMountPhoto),
     choose: () => run(chooseMountPhoto),
-    remove: () => setUri(null),
+    remove: () => setPhoto(null),
   };
 }

@@ -18,9 +18,9 @@ export function createAlbum({ files, storage }, userId, store) {
   }
 
   // A photo is listed only once its file is whole.
-  async function add(id, writeFile) {
+  async function addPhoto(id, bytes) {
     await open();
-    await writeFile(pathOf(id));
+    await files.write(pathOf(id), bytes);
     shelf.put({ id });
     await shelf.save();
     store.setState({ kept: new Set(kept()).add(id) });
@@ -40,12 +40,11 @@ export function createAlbum({ files, storage }, userId, store) {
 
   return {
     open,
+    addPhoto,
     remove,
     ids: () => [...kept()],
     has: async (id) =>
       kept().has(id) && (await files.size(pathOf(id))) !== null,
-    addFrom: (id, uri) => add(id, (path) => files.importFrom(uri, path)),
-    addBytes: (id, bytes) => add(id, (path) => files.write(path, bytes)),
     bytesOf: (id) => files.readBytes(pathOf(id)),
     uriOf: (id) => files.uri(pathOf(id)),
 

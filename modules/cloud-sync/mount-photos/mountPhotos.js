@@ -48,7 +48,7 @@ export function createMountPhotos({ platform, cloud }) {
     if (!unsubscribe) return;
     const bytes = await cloud.downloadPlacementPhoto(id);
     // The user may have signed out while it was coming.
-    await changeAlbum(() => unsubscribe && album.addBytes(id, bytes));
+    await changeAlbum(() => unsubscribe && album.addPhoto(id, bytes));
   }
 
   async function catchUp() {
@@ -67,9 +67,9 @@ export function createMountPhotos({ platform, cloud }) {
   }
 
   // The photo is stored first, so that no saved placement is ever without it.
-  async function addWithPhoto(fields, photoUri) {
+  async function addWithPhoto(fields, photoBytes) {
     const id = platform.crypto.randomUUID();
-    if (photoUri) await album.addFrom(id, photoUri);
+    if (photoBytes) await album.addPhoto(id, photoBytes);
     return cloud.addPlacement({ ...fields, id });
   }
 
@@ -89,8 +89,10 @@ export function createMountPhotos({ platform, cloud }) {
     stop,
     countUnsent: () => unsent().length,
     uriOf: (placementId) => uriOf(placementId).catch(describeStorageFailure),
-    addPlacement: (fields, photoUri) =>
-      changeAlbum(addWithPhoto, fields, photoUri).catch(describeStorageFailure),
+    addPlacement: (fields, photoBytes) =>
+      changeAlbum(addWithPhoto, fields, photoBytes).catch(
+        describeStorageFailure,
+      ),
 
     start() {
       unsubscribe ??= cloud.store.subscribe(({ status }, previous) => {

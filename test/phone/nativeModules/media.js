@@ -23,21 +23,22 @@ class VideoPlayer extends globalThis.expo.SharedObject {
   release() {}
 }
 
-const pickedPhoto = {
-  uri: "file:///picked.heic",
+function writeCacheFile(name) {
+  const { File, Paths } = require("expo-file-system");
+  const file = new File(Paths.cache, name);
+  file.write("pixels");
+  return { uri: file.uri, base64: btoa("pixels") };
+}
+
+const renderedImage = {
   width: 4032,
   height: 3024,
-  async saveAsync() {
-    const { File, Paths } = require("expo-file-system");
-    const file = new File(Paths.cache, "edited.jpg");
-    file.write("pixels");
-    return file;
-  },
+  saveAsync: async () => writeCacheFile("resized.jpg"),
 };
 
 export default {
   ExpoImageManipulator: {
-    manipulate: () => ({ resize() {}, renderAsync: async () => pickedPhoto }),
+    manipulate: () => ({ resize() {}, renderAsync: async () => renderedImage }),
   },
   ExpoMediaLibraryNext: {
     Album: class {},
@@ -46,7 +47,9 @@ export default {
     requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
   },
   ExponentImagePicker: {
-    launchImageLibraryAsync: async () => ({ assets: [pickedPhoto] }),
+    launchImageLibraryAsync: async () => ({
+      assets: [writeCacheFile("picked.heic")],
+    }),
   },
   ExpoVideo: { VideoPlayer },
 };

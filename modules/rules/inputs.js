@@ -34,9 +34,20 @@ export const timeSchema = z.iso
   )
   .transform((ms) => new Date(ms).toISOString());
 
+/** Extracts the address from `text` as copied from contacts, a mail header, a link or a sentence. */
+const extractEmail = (text) =>
+  text
+    .normalize("NFKC")
+    .replace(/\p{Cf}/gu, "")
+    .replaceAll("’", "'")
+    .trim()
+    .replace(/[.,;]$/, "")
+    .replace(/^[^<>@]*<([^<>]*)>$/, "$1")
+    .replace(/^mailto:/i, "");
+
 export const emailSchema = z
   .string("Enter an email address.")
-  .trim()
+  .overwrite(extractEmail)
   .toLowerCase()
   .min(1, "Enter an email address.")
   .max(LIMITS.email, tooLong(LIMITS.email))

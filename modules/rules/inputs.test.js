@@ -28,6 +28,31 @@ test("input as people type it reads like clean input", () => {
     assert.equal(schema.parse(typed), clean);
 });
 
+test("a pasted email address is extracted from its formatting", () => {
+  const inputs = [
+    "Robin O'Neil <o'neil@example.test>",
+    "\"O'Neil, Robin\" <o'neil@example.test>; ",
+    "mailto:o'neil@example.test",
+    "o'neil@example.test.",
+    "\u202ao'neil@example.test\u202c",
+    "o’neil＠example.test",
+  ];
+  for (const input of inputs) {
+    assert.equal(emailSchema.parse(input), "o'neil@example.test");
+  }
+});
+
+test("a list of email addresses is rejected", () => {
+  const inputs = [
+    "robin@example.test, wren@example.test",
+    "robin@example.test, Wren <wren@example.test>",
+    "Robin <robin@example.test>, Wren <wren@example.test>",
+  ];
+  for (const input of inputs) {
+    assert.match(faultIn(emailSchema, input), /Enter an address like/);
+  }
+});
+
 test("text is taken up to its limit and no further", () => {
   for (const [schema, limit] of [
     [cameraNameSchema, 40],

@@ -1,5 +1,6 @@
 import {
   Accuracy,
+  getForegroundPermissionsAsync,
   hasServicesEnabledAsync,
   requestForegroundPermissionsAsync,
   watchPositionAsync,
@@ -7,6 +8,7 @@ import {
 
 export default {
   Accuracy,
+  getForegroundPermissionsAsync,
   hasServicesEnabledAsync,
   requestForegroundPermissionsAsync,
   watchPositionAsync,

@@ -5,13 +5,14 @@ import Field from "./Field";
 export default function FormField({
   control,
   name,
+  rules,
   as: Input = Field,
   ...props
 }) {
   const {
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
-  } = useController({ control, name });
+  } = useController({ control, name, rules });
 
   return (
     <Input

@@ -9,6 +9,7 @@ export default function createLocation({ store }) {
 
   return {
     Accuracy: { Highest: 5 },
+    getForegroundPermissionsAsync: async () => ({ granted: isGranted() }),
     hasServicesEnabledAsync: async () => true,
     requestForegroundPermissionsAsync: async () => ({ granted: isGranted() }),
 

@@ -26,6 +26,17 @@ async function startPlacement(page) {
   await button(page, "New placement").click();
 }
 
+async function startWithLocationDenied(stack, openPhone) {
+  const { owner } = await ownerWithCamera(backendOf(stack));
+  const phone = await openPhone({
+    account: owner,
+    conditions: { hasMap: false, permissions: { location: "denied" } },
+  });
+  await startPlacement(phone.page);
+  await expect(button(phone.page, "Open settings")).toBeVisible();
+  return phone;
+}
+
 async function choosePhoto(page, buffer) {
   const choosing = page.waitForEvent("filechooser");
   await button(page, "Choose photo").click();
@@ -97,14 +108,12 @@ test("with location denied and no map, coordinates are typed", async ({
   stack,
   openPhone,
 }) => {
-  const { owner } = await ownerWithCamera(backendOf(stack));
-  const { page } = await openPhone({
-    account: owner,
-    conditions: { hasMap: false, permissions: { location: "denied" } },
-  });
+  const { page } = await startWithLocationDenied(stack, openPhone);
+  await button(page, "Save placement").click();
+  await expect(page.getByRole("alert")).toHaveCount(2);
+  await field(page, "Latitude").fill("55.95, -3.2");
+  await expect(page.getByRole("alert")).toHaveCount(0);
 
-  await startPlacement(page);
-  await expect(button(page, "Open settings")).toBeVisible();
   await field(page, "Latitude").fill("3,2 W");
   await button(page, "Save placement").click();
   await expect(shown(page, "A latitude is N or S, not W")).toBeVisible();
@@ -114,6 +123,17 @@ test("with location denied and no map, coordinates are typed", async ({
   await button(page, "Save placement").click();
   await expect(codeOf(page, { lat: 55.95, lng: -3.2 })).toBeVisible();
   await expect(map(page)).toBeHidden();
+});
+
+test("granting location in the system settings resumes the GPS search", async ({
+  stack,
+  openPhone,
+}) => {
+  const { page, set } = await startWithLocationDenied(stack, openPhone);
+
+  await set({ gps: GPS, permissions: { location: "granted" } });
+  await expect(shown(page, "Within 12 m")).toBeVisible();
+  await expect(button(page, "Open settings")).toBeHidden();
 });
 
 test("with no fix the fields open, and a late fix is still taken", async ({

@@ -3,6 +3,8 @@ import FormField from "../../components/FormField";
 export default function CoordinateFields({ draft }) {
   const coordinate = {
     control: draft.form.control,
+    // Either field may hold both coordinates, so a change revalidates both.
+    rules: { deps: ["latitude", "longitude"] },
     // The number pads have no minus sign, degree sign or compass letters.
     keyboardType: "numbers-and-punctuation",
     autoCorrect: false,

@@ -1,8 +1,8 @@
 import { formatCoordinates } from "@gloaming/modules/rules";
 import { useEffect, useRef, useState } from "react";
-import { View } from "react-native";
 import usePlatform from "../../hooks/usePlatform";
 import { colors } from "../../theme";
+import MapFrame from "./MapFrame";
 import styles from "./PlacementMap.styles";
 
 // About 130 m from top to bottom.
@@ -33,11 +33,10 @@ export default function PlacementMap({ pin, fix, onMove }) {
   }
 
   return (
-    <View
+    <MapFrame
       accessible
       role="img"
       aria-label={`Map with a pin at ${formatCoordinates(pin)}`}
-      style={styles.frame}
     >
       <MapView
         ref={view}
@@ -66,6 +65,6 @@ export default function PlacementMap({ pin, fix, onMove }) {
           onDragEnd={move}
         />
       </MapView>
-    </View>
+    </MapFrame>
   );
 }

@@ -3,7 +3,6 @@ import { colors, radii, spacing } from "../../theme";
 
 export default StyleSheet.create({
   frame: {
-    aspectRatio: 3 / 2,
     overflow: "hidden",
     borderRadius: radii.card,
     backgroundColor: colors.card,

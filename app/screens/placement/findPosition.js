@@ -1,6 +1,7 @@
 import { sleep, untilAborted } from "@gloaming/modules/transport";
 
 const SEARCH_MS = 15_000;
+const ACCESS_POLL_MS = 1000;
 
 const toFix = ({ latitude, longitude, accuracy }) => ({
   lat: latitude,
@@ -11,16 +12,30 @@ const toFix = ({ latitude, longitude, accuracy }) => ({
 const isBetter = (fix, best) =>
   !best || (fix.accuracyM ?? Infinity) < (best.accuracyM ?? Infinity);
 
+async function getAccessProblem(location) {
+  const { granted } = await location.getForegroundPermissionsAsync();
+  if (!granted) return "denied";
+  return (await location.hasServicesEnabledAsync()) ? null : "off";
+}
+
+/** Polls, because no event reports a change made in the system settings. */
+async function waitForAccess(location, report, signal) {
+  await location.requestForegroundPermissionsAsync();
+  let problem = await getAccessProblem(location);
+  while (problem) {
+    report({ problem });
+    await sleep(ACCESS_POLL_MS, signal);
+    problem = await getAccessProblem(location);
+  }
+  report({ problem: null });
+}
+
 /**
  * Reports `{fix}` each time the GPS does better, or `{problem}`. Then it stops
  * listening, so that the pin stays at the tree when the user walks away.
  */
 export default async function findPosition(location, report, signal) {
-  const { granted } = await location.requestForegroundPermissionsAsync();
-  if (!granted) return report({ problem: "denied" });
-  if (!(await location.hasServicesEnabledAsync())) {
-    return report({ problem: "off" });
-  }
+  await waitForAccess(location, report, signal);
 
   let best = null;
   let onFirstFix;
@@ -28,7 +43,12 @@ export default async function findPosition(location, report, signal) {
     onFirstFix = resolve;
   });
   const watch = await location.watchPositionAsync(
-    { accuracy: location.Accuracy.Highest, distanceInterval: 0 },
+    {
+      accuracy: location.Accuracy.Highest,
+      distanceInterval: 0,
+      // Otherwise Android asks to enable network location, and rejects the watch if declined.
+      mayShowUserSettingsDialog: false,
+    },
     ({ coords }) => {
       if (!isBetter(toFix(coords), best)) return;
       best = toFix(coords);
@@ -37,9 +57,9 @@ export default async function findPosition(location, report, signal) {
     },
   );
 
-  const patience = setTimeout(() => report({ problem: "noFix" }), SEARCH_MS);
+  const timeout = setTimeout(() => report({ problem: "noFix" }), SEARCH_MS);
   try {
-    await untilAborted(firstFix, signal).finally(() => clearTimeout(patience));
+    await untilAborted(firstFix, signal).finally(() => clearTimeout(timeout));
     await sleep(SEARCH_MS, signal);
   } finally {
     watch.remove();

@@ -1,6 +1,7 @@
 import findPosition from "./findPosition";
 
 jest.useFakeTimers();
+afterEach(() => jest.clearAllTimers());
 
 async function startSearch({ isSwitchedOn = true } = {}) {
   const search = {
@@ -11,6 +12,7 @@ async function startSearch({ isSwitchedOn = true } = {}) {
   const location = {
     Accuracy: {},
     requestForegroundPermissionsAsync: async () => ({ granted: true }),
+    getForegroundPermissionsAsync: async () => ({ granted: true }),
     hasServicesEnabledAsync: async () => isSwitchedOn,
     async watchPositionAsync(_options, onLocation) {
       search.find = (latitude, accuracy) =>
@@ -35,6 +37,7 @@ test("only a better fix moves the pin, and the GPS is then let go", async () => 
   await jest.runAllTimersAsync();
 
   expect(search.report.mock.calls.flat()).toEqual([
+    { problem: null },
     { fix: { lat: 51, lng: 5, accuracyM: null } },
     { fix: { lat: 52, lng: 5, accuracyM: 6 } },
   ]);
@@ -44,6 +47,13 @@ test("only a better fix moves the pin, and the GPS is then let go", async () => 
 test("location that is switched off is told apart from a refusal", async () => {
   const search = await startSearch({ isSwitchedOn: false });
   expect(search.report.mock.calls.flat()).toEqual([{ problem: "off" }]);
+});
+
+test("aborting stops the polling for location access", async () => {
+  const search = await startSearch({ isSwitchedOn: false });
+  search.controller.abort();
+
+  await expect(search.ended).rejects.toMatchObject({ code: "aborted" });
 });
 
 test("leaving before any fix lets the GPS go", async () => {

@@ -27,6 +27,7 @@ export default {
   },
   ExpoLocation: Object.assign(new globalThis.expo.NativeModule(), {
     requestForegroundPermissionsAsync: jest.fn(async () => ({ granted: true })),
+    getForegroundPermissionsAsync: jest.fn(async () => ({ granted: true })),
     hasServicesEnabledAsync: jest.fn(async () => true),
     watchPositionImplAsync: jest.fn(),
     removeWatchAsync: jest.fn(),

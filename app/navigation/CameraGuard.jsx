@@ -1,4 +1,5 @@
-import { use, useEffect } from "react";
+import { useFocusEffect } from "@react-navigation/native";
+import { use, useCallback } from "react";
 import { PromptsContext } from "../context/prompts";
 import useCloud from "../hooks/useCloud";
 
@@ -10,12 +11,15 @@ export default function CameraGuard({ route, navigation, children }) {
     ({ rows }) => Boolean(cameraId) && !rows.camera.has(cameraId),
   );
 
-  useEffect(() => {
-    if (!isGone || !navigation.isFocused()) return;
-    dismissQuestion();
-    navigation.popToTop();
-    toast("That camera is no longer in your list.");
-  }, [isGone, navigation, dismissQuestion, toast]);
+  // Also runs on returning from a screen that has no `cameraId`, such as Downloads.
+  useFocusEffect(
+    useCallback(() => {
+      if (!isGone) return;
+      dismissQuestion();
+      navigation.popToTop();
+      toast("That camera is no longer in your list.");
+    }, [isGone, navigation, dismissQuestion, toast]),
+  );
 
   return isGone ? null : children;
 }

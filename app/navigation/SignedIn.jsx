@@ -1,5 +1,6 @@
-import { useEffect, useState } from "react";
+import { use, useEffect, useState } from "react";
 import createServices from "../context/createServices";
+import { PromptsContext } from "../context/prompts";
 import { ServicesContext } from "../context/services";
 import useCloud from "../hooks/useCloud";
 import usePlatform from "../hooks/usePlatform";
@@ -22,12 +23,16 @@ function LocalStoreGate() {
 
 export default function SignedIn({ accounts }) {
   const platform = usePlatform();
+  const { dismissQuestion } = use(PromptsContext);
   const [services] = useState(() => createServices({ platform, accounts }));
 
   useEffect(() => {
     services.start();
     return services.stop;
   }, [services]);
+
+  // A 401 can end the session while a confirmation is open.
+  useEffect(() => dismissQuestion, [dismissQuestion]);
 
   return (
     <ServicesContext value={services}>

@@ -1,6 +1,6 @@
 import { giveCamera, makeAccount } from "../../dev/seed/index.js";
 import { cameraUpdate, edit } from "../support/edits.js";
-import { button, field, shown } from "./support/controls.js";
+import { button, field, openTab, shown } from "./support/controls.js";
 import { expect, expectAccessible, test } from "./support/fixtures.js";
 import { signIn } from "./support/phone.js";
 
@@ -140,7 +140,7 @@ test("a camera removed elsewhere closes its open screen and leaves nothing store
   const { page } = await openPhone({ account });
   const stored = () => page.evaluate(() => Object.values(localStorage).join());
   await card(page, "Old oak").click();
-  expect(await stored()).toMatch(/Old oak/);
+  await expect.poll(stored).toMatch(/Old oak/);
 
   await account.push(edit("camera.remove", cameraId));
 
@@ -157,6 +157,9 @@ test("a 401 leads to Sign in, and the waiting change is sent afterwards", async 
   await expect(syncLine(page)).toContainText("Synced");
   await set({ airplaneMode: true });
   await rename(page, "Heron bend");
+  await openTab(page, "Account");
+  await button(page, "Sign out").click();
+  await expect(page.getByRole("alertdialog")).toBeVisible();
   // Setting a password ends every other session.
   const { password } = account;
   await account.request("PUT", "/account/password", {
@@ -166,6 +169,7 @@ test("a 401 leads to Sign in, and the waiting change is sent afterwards", async 
 
   await set({ airplaneMode: false });
   await expect(field(page, "Email")).toHaveValue(account.email);
+  await expect(page.getByRole("alertdialog")).toBeHidden();
   await signIn(page, account);
 
   await expect.poll(camerasOnServer).toMatchObject([{ name: "Heron bend" }]);

@@ -29,6 +29,9 @@ test("sites are created, renamed and deleted, offline too, but not while in use"
   await button(page, "Create site").click();
   await expect(button(page, /^Garden.*No cameras/)).toBeVisible();
   await expectAccessible(page);
+  await button(page, /^Garden/).click();
+  await expect(shown(page, "No cameras at this site")).toBeVisible();
+  await openTab(page, "Sites");
 
   await set({ airplaneMode: false });
   await expect.poll(namesOnServer).toEqual(["Garden", "Mill Wood"]);

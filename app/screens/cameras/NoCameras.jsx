@@ -2,21 +2,31 @@ import { useNavigation } from "@react-navigation/native";
 import Button from "../../components/Button";
 import EmptyState from "../../components/EmptyState";
 import useCloud from "../../hooks/useCloud";
+import useIsFirstSyncRunning from "../../hooks/useIsFirstSyncRunning";
 import useUser from "../../hooks/useUser";
+
+const NO_MATCHES = {
+  icon: "search-outline",
+  title: "No cameras match",
+  message: "Try another site or other words.",
+};
+const EMPTY_SITE = {
+  icon: "leaf-outline",
+  title: "No cameras at this site",
+  message:
+    "To add one, open the camera and choose “Rename or move” from its menu.",
+};
 
 /** Why the list is empty: a filter, a first sync that has not ended, or no cameras. */
 export default function NoCameras({ filter, onAdd }) {
   const navigation = useNavigation();
   const { emailProven } = useUser();
-  const { phase, lastSyncAt } = useCloud((cloud) => cloud.status);
+  const lastSyncAt = useCloud(({ status }) => status.lastSyncAt);
+  const isFirstSyncRunning = useIsFirstSyncRunning();
 
   if (filter.total > 0) {
     return (
-      <EmptyState
-        icon="search-outline"
-        title="No cameras match"
-        message="Try another site or other words."
-      >
+      <EmptyState {...(filter.search ? NO_MATCHES : EMPTY_SITE)}>
         <Button
           variant="outline"
           label="Show all cameras"
@@ -26,7 +36,7 @@ export default function NoCameras({ filter, onAdd }) {
     );
   }
 
-  if (!lastSyncAt && phase === "syncing") {
+  if (isFirstSyncRunning) {
     return <EmptyState busy title="Fetching your cameras…" />;
   }
 

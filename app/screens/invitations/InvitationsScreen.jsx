@@ -4,14 +4,18 @@ import EmptyState from "../../components/EmptyState";
 import OfflineNotice from "../../components/OfflineNotice";
 import Screen from "../../components/Screen";
 import useInvitations from "../../hooks/useInvitations";
+import useIsFirstSyncRunning from "../../hooks/useIsFirstSyncRunning";
 import useUser from "../../hooks/useUser";
 import InvitationCard from "./InvitationCard";
 
 function NoInvitations() {
   const { id, email, emailProven } = useUser();
-  if (!id) return <EmptyState busy title="Looking for invitations" />;
+  const isFirstSyncRunning = useIsFirstSyncRunning();
 
-  if (!emailProven) {
+  if (!id && isFirstSyncRunning) {
+    return <EmptyState busy title="Looking for invitations" />;
+  }
+  if (id && !emailProven) {
     return (
       <EmptyState icon="mail-unread-outline" title="Confirm your email">
         <EmailProof

@@ -1,30 +1,18 @@
 import { useState } from "react";
 import Button from "../../components/Button";
 import CardList from "../../components/CardList";
-import EmptyState from "../../components/EmptyState";
 import OfflineNotice from "../../components/OfflineNotice";
 import RefusedEdits from "../../components/RefusedEdits";
 import Screen from "../../components/Screen";
 import SearchField from "../../components/SearchField";
 import useSites from "../../hooks/useSites";
 import { searchIn } from "../../utils/search";
+import NoSites from "./NoSites";
 import SiteCard from "./SiteCard";
 import SiteMenu from "./SiteMenu";
 import SiteSheet from "./SiteSheet";
 
 const NEW_SITE = { id: null, name: "" };
-
-const NO_SITES = {
-  icon: "map-outline",
-  title: "No sites yet",
-  message:
-    "A site groups the cameras in one place, such as a garden or a wood.",
-};
-const NO_MATCHES = {
-  icon: "search-outline",
-  title: "No sites match",
-  message: "Try other words.",
-};
 
 export default function SitesScreen() {
   const sites = useSites();
@@ -57,11 +45,7 @@ export default function SitesScreen() {
           renderCard={(site) => (
             <SiteCard site={site} onMenu={() => setMenuId(site.id)} />
           )}
-          empty={
-            <EmptyState {...(isEmpty ? NO_SITES : NO_MATCHES)}>
-              {isEmpty && <Button {...add} />}
-            </EmptyState>
-          }
+          empty={<NoSites isFiltered={!isEmpty} addButtonProps={add} />}
         >
           <OfflineNotice consequence="Your changes are kept, and sent later." />
           <RefusedEdits kinds={["site"]} />

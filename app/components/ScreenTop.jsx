@@ -7,12 +7,12 @@ import styles from "./ScreenTop.styles";
 import Text from "./Text";
 
 // Titles never scroll away, so the largest text sizes would leave no room for the screen.
-const TITLE = { numberOfLines: 2, maxFontSizeMultiplier: 1.3 };
+export const TITLE_PROPS = { numberOfLines: 2, maxFontSizeMultiplier: 1.3 };
 
 function PageTitle({ title, right }) {
   return (
     <View style={styles.page}>
-      <Text role="heading" variant="title" {...TITLE}>
+      <Text role="heading" variant="title" {...TITLE_PROPS}>
         {title}
       </Text>
       {right}
@@ -38,13 +38,13 @@ function Bar({ title, subtitle, right, onBack }) {
         <Text
           role="heading"
           variant="heading"
-          {...TITLE}
+          {...TITLE_PROPS}
           style={styles.centred}
         >
           {title}
         </Text>
         {Boolean(subtitle) && (
-          <Text variant="secondary" {...TITLE} style={styles.centred}>
+          <Text variant="secondary" {...TITLE_PROPS} style={styles.centred}>
             {subtitle}
           </Text>
         )}

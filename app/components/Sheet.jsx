@@ -14,10 +14,13 @@ import {
 import { PromptsContext } from "../context/prompts";
 import IconButton from "./IconButton";
 import PromptLayer from "./PromptLayer";
+import { TITLE_PROPS } from "./ScreenTop";
 import ScrollArea from "./ScrollArea";
 import styles from "./Sheet.styles";
 import Text from "./Text";
 
+// Enough for a 60-character name at 320 points wide.
+const MAX_TITLE_LINES = 4;
 const RISE_POINTS = 160;
 const RISE = {
   toValue: 0,
@@ -42,6 +45,8 @@ function Panel({ title, onClose, footer, children }) {
           role="heading"
           aria-level={2}
           variant="heading"
+          {...TITLE_PROPS}
+          numberOfLines={MAX_TITLE_LINES}
           style={styles.title}
         >
           {title}

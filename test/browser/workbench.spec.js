@@ -19,14 +19,15 @@ test("the workbench shows a camera's code and works its switches", async ({
   await expect(panel.getByText("4 files")).toBeVisible();
 
   await panel.getByText("Faults").click();
-  await panel.getByRole("switch", { name: "Ignores Range" }).check();
+  // `check()` reads the state once, and races with the previous action's redraw.
+  await panel.getByRole("switch", { name: "Ignores Range" }).click();
   await expect(panel.getByText("1 on")).toBeVisible();
   expect(camera.describe().tuning.honoursRange).toBe(false);
 
-  await panel.getByRole("switch", { name: "Power" }).uncheck();
+  await panel.getByRole("switch", { name: "Power" }).click();
   await expect(panel.getByText("switched off")).toBeVisible();
 
-  await page.getByRole("switch", { name: "Airplane mode" }).check();
+  await page.getByRole("switch", { name: "Airplane mode" }).click();
   await expect.poll(() => stack.phones.get("1").airplaneMode).toBe(true);
   await expectAccessible(page);
 });

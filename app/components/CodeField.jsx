@@ -5,9 +5,18 @@ import FieldError from "./FieldError";
 import Text from "./Text";
 
 const DIGIT_INDEXES = [0, 1, 2, 3, 4, 5];
+const CODE_LENGTH = DIGIT_INDEXES.length;
 
-const extractDigits = (text) =>
-  text.normalize("NFKC").replace(/\D/g, "").slice(0, DIGIT_INDEXES.length);
+/** A complete code that is pasted after `previousCode` replaces it. */
+function extractCode(text, previousCode) {
+  const digits = text.normalize("NFKC").replace(/\D/g, "");
+  const isCodeAppended =
+    digits.startsWith(previousCode) &&
+    digits.length === previousCode.length + CODE_LENGTH;
+  return isCodeAppended
+    ? digits.slice(-CODE_LENGTH)
+    : digits.slice(0, CODE_LENGTH);
+}
 
 /** Six boxes under one transparent input, so that pasting and autofill work. */
 export default function CodeField({
@@ -45,7 +54,7 @@ export default function CodeField({
           caretHidden
           readOnly={!editable}
           value={value}
-          onChangeText={(text) => onChangeText(extractDigits(text))}
+          onChangeText={(text) => onChangeText(extractCode(text, value))}
           style={styles.input}
           {...focusHandlers}
           {...input}

@@ -1,5 +1,6 @@
 import { useEffect, useRef } from "react";
-import { BackHandler, Platform, ScrollView, View } from "react-native";
+import { AccessibilityInfo, ScrollView, View } from "react-native";
+import useAndroidBack from "../hooks/useAndroidBack";
 import Button from "./Button";
 import styles from "./ConfirmDialog.styles";
 import Text from "./Text";
@@ -15,14 +16,12 @@ export default function ConfirmDialog({
   const cancelButton = useRef(null);
   useEffect(() => cancelButton.current.focus(), []);
 
+  // On a phone, `focus()` does not move the screen reader's cursor.
   useEffect(() => {
-    if (Platform.OS !== "android") return;
-    const listener = BackHandler.addEventListener("hardwareBackPress", () => {
-      answer(false);
-      return true;
-    });
-    return () => listener.remove();
-  }, [answer]);
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
+
+  useAndroidBack(() => answer(false));
 
   return (
     <View style={styles.scrim}>

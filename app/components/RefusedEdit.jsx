@@ -35,8 +35,10 @@ export default function RefusedEdit({ edit, placements }) {
     <View style={styles.card}>
       <View style={styles.summary}>
         <Icon name="alert-circle-outline" tone="danger" />
-        <View role="alert" style={styles.words}>
-          <Text variant="strong">{message}</Text>
+        <View style={styles.words}>
+          <Text role="alert" variant="strong">
+            {message}
+          </Text>
           <Text selectable>Not saved: {describeEdit(edit, sites)}</Text>
         </View>
       </View>

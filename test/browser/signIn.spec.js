@@ -1,6 +1,7 @@
 import { makeAccount } from "../../dev/seed/index.js";
-import { button, field } from "./support/controls.js";
+import { button, field, openTab, shown } from "./support/controls.js";
 import { expect, expectAccessible, test } from "./support/fixtures.js";
+import { signIn } from "./support/phone.js";
 
 /** Runs in the page, where localStorage stands in for the keychain. */
 function lockKeychain() {
@@ -17,7 +18,8 @@ function lockKeychain() {
 test("acceptance 1: a fresh account shows No cameras yet and the Add button", async ({
   openPhone,
 }) => {
-  const { page } = await openPhone();
+  const { page } = await openPhone({ viewport: { width: 320, height: 568 } });
+  await expect(button(page, "New here? Sign up")).toBeInViewport();
   await button(page, "New here? Sign up").click();
   await expectAccessible(page);
   await field(page, "Email").fill("  Wren@Example.ORG ");
@@ -69,7 +71,7 @@ test("signing in shows each fault inline and keeps what was typed", async ({
   await expect(page.getByText("No cameras yet")).toBeVisible();
 });
 
-test("an emailed code signs in, pasted with a space", async ({
+test("an emailed code signs in, pasted with a space after a wrong code", async ({
   stack,
   openPhone,
 }) => {
@@ -87,7 +89,27 @@ test("an emailed code signs in, pasted with a space", async ({
   await expect(page.getByRole("alert")).toContainText(/code/i);
   await expectAccessible(page);
 
-  await field(page, "Code").fill(`${code.slice(0, 3)} ${code.slice(3)}`);
+  await field(page, "Code").press("End");
+  await page.keyboard.insertText(`${code.slice(0, 3)} ${code.slice(3)}`);
   await button(page, "Sign in").click();
   await expect(page.getByText("No cameras yet")).toBeVisible();
+});
+
+test("lists show a loading state only while the first sync is running", async ({
+  stack,
+  openPhone,
+}) => {
+  const account = await makeAccount(stack);
+  const { page, set } = await openPhone();
+  await page.route(/\/sync\?/, () => {});
+  await signIn(page, account);
+
+  await expect(shown(page, "Fetching your cameras…")).toBeVisible();
+  await openTab(page, "Sites");
+  await expect(shown(page, "Fetching your sites…")).toBeVisible();
+  await openTab(page, "Invitations");
+  await expect(shown(page, "Looking for invitations")).toBeVisible();
+
+  await set({ airplaneMode: true });
+  await expect(shown(page, "No invitations")).toBeVisible();
 });

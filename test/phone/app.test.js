@@ -1,6 +1,12 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native/pure";
 import { File, Paths } from "expo-file-system";
-import { AccessibilityInfo, Linking, NativeModules } from "react-native";
+import {
+  AccessibilityInfo,
+  DeviceEventEmitter,
+  Linking,
+  NativeModules,
+  Platform,
+} from "react-native";
 import { tuneRadiosTo } from "./nativeModules/radios";
 import { buildFor } from "./support/build";
 import { launchApp } from "./support/launch";
@@ -43,6 +49,16 @@ async function placeCamera(notes) {
   await tap("Save placement");
   await see(notes);
   await screen.findByLabelText("Photo of the mount");
+}
+
+if (Platform.OS === "android") {
+  step("the Back button returns from Sign up to Sign in", async () => {
+    await tap("New here? Sign up");
+    await arriveAt("Sign up");
+
+    DeviceEventEmitter.emit("hardwareBackPress");
+    await arriveAt("Sign in");
+  });
 }
 
 step("a wrong password is read out by the screen reader", async () => {
@@ -200,11 +216,18 @@ step("adds a site", async () => {
   await see("Mill Wood");
 });
 
-step("Back closes a sheet's question first, and then the sheet", async () => {
-  const pressBack = () => fireEvent(nativeView("Modal"), "requestClose");
+step("a confirmation is announced by the screen reader", async () => {
   await tap("Options for Mill Wood");
   await tap("Delete site");
   await arriveAt("Delete Mill Wood?");
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    "Delete Mill Wood?",
+  );
+});
+
+step("Back closes a sheet's question first, and then the sheet", async () => {
+  const pressBack = () => fireEvent(nativeView("Modal"), "requestClose");
 
   pressBack();
   expect(screen.queryByText("Delete Mill Wood?")).toBeNull();

@@ -6,6 +6,7 @@ import FormField from "../../components/FormField";
 import Notice from "../../components/Notice";
 import Text from "../../components/Text";
 import useAction from "../../hooks/useAction";
+import useAndroidBack from "../../hooks/useAndroidBack";
 import useSchemaForm from "../../hooks/useSchemaForm";
 import useToast from "../../hooks/useToast";
 
@@ -19,6 +20,8 @@ export default function CodeForm({ accounts, email, onStep }) {
     form.reset();
     toast("A new code is on its way.");
   });
+  const goBack = () => onStep("email", email);
+  useAndroidBack(goBack);
 
   return (
     <>
@@ -46,7 +49,7 @@ export default function CodeForm({ accounts, email, onStep }) {
           compact
           variant="plain"
           label="Use another address"
-          onPress={() => onStep("email", email)}
+          onPress={goBack}
         />
       </View>
     </>

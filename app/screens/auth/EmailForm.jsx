@@ -2,6 +2,7 @@ import { codeRequestForm } from "@gloaming/modules/rules";
 import Button from "../../components/Button";
 import SubmitButton from "../../components/SubmitButton";
 import Text from "../../components/Text";
+import useAndroidBack from "../../hooks/useAndroidBack";
 import useSchemaForm from "../../hooks/useSchemaForm";
 import EmailField from "./EmailField";
 
@@ -11,6 +12,8 @@ export default function EmailForm({ accounts, email, onStep }) {
     await accounts.requestCode(values);
     onStep("code", values.email);
   });
+  const goBack = () => onStep("signIn", form.getValues("email"));
+  useAndroidBack(goBack);
 
   return (
     <>
@@ -28,7 +31,7 @@ export default function EmailForm({ accounts, email, onStep }) {
         compact
         variant="plain"
         label="Use a password instead"
-        onPress={() => onStep("signIn", form.getValues("email"))}
+        onPress={goBack}
       />
     </>
   );

@@ -3,6 +3,7 @@ import { View } from "react-native";
 import Button from "../../components/Button";
 import FormField from "../../components/FormField";
 import SubmitButton from "../../components/SubmitButton";
+import useAndroidBack from "../../hooks/useAndroidBack";
 import useSchemaForm from "../../hooks/useSchemaForm";
 import EmailField from "./EmailField";
 
@@ -29,6 +30,7 @@ export default function PasswordForm({ accounts, step, email, onStep }) {
   const form = useSchemaForm(schema, { email, password: "" });
   const submit = form.submit(accounts[step]);
   const goTo = (next) => onStep(next, form.getValues("email"));
+  useAndroidBack(step === "signUp" ? () => goTo("signIn") : null);
 
   return (
     <>

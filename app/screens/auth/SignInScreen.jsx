@@ -4,6 +4,7 @@ import Logo from "../../components/Logo";
 import Notice from "../../components/Notice";
 import Screen from "../../components/Screen";
 import Text from "../../components/Text";
+import useHasRoom from "../pairing/useHasRoom";
 import CodeForm from "./CodeForm";
 import EmailForm from "./EmailForm";
 import PasswordForm from "./PasswordForm";
@@ -18,18 +19,21 @@ const STEPS = {
 
 export default function SignInScreen({ accounts, expiredEmail }) {
   // The address goes along from step to step, so nobody types it twice.
-  const [{ step, email }, setPlace] = useState({
+  const [{ step, email }, setProgress] = useState({
     step: "signIn",
     email: expiredEmail ?? "",
   });
   const { title, Form } = STEPS[step];
+  const hasRoom = useHasRoom();
 
   return (
     <Screen>
       <View style={styles.brand}>
-        <View style={styles.logo}>
-          <Logo size={84} />
-        </View>
+        {hasRoom && (
+          <View style={styles.logo}>
+            <Logo size={84} />
+          </View>
+        )}
         <Text role="heading" variant="title">
           Gloaming
         </Text>
@@ -49,7 +53,7 @@ export default function SignInScreen({ accounts, expiredEmail }) {
           accounts={accounts}
           step={step}
           email={email}
-          onStep={(step, email) => setPlace({ step, email })}
+          onStep={(step, email) => setProgress({ step, email })}
         />
       </View>
     </Screen>

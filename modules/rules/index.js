@@ -1,4 +1,5 @@
 export { audienceOf, membershipOf, membershipsOf } from "./audience.js";
+export * from "./columns.js";
 export * from "./coordinates.js";
 export { refuseAccess } from "./edits/access.js";
 export { applyEdit, withCurrentRecord } from "./edits/apply.js";

@@ -1,4 +1,9 @@
-import { LIMITS, SYNC_FORMAT } from "@gloaming/modules/rules";
+import {
+  convertRowsToColumns,
+  LIMITS,
+  SYNC_FORMAT,
+} from "@gloaming/modules/rules";
+import { mapValues } from "es-toolkit/object";
 import { passFor } from "../claims/passes.js";
 import { ApiError } from "../http/errors.js";
 import { readCursor, reasonToReset, writeCursor } from "./cursor.js";
@@ -14,28 +19,34 @@ function groupByKind(entries, toPass) {
   return { changes, tombstones };
 }
 
-/** One page of what changed for a user since a cursor. */
+/** Returns up to `limit` changes after the cursor `since`. `layout` is "rows" or "columns". */
 export async function pull(
   services,
   session,
-  { since, limit = LIMITS.rowsPerPage },
+  { since, layout, limit = LIMITS.rowsPerPage },
 ) {
   const cursor = readCursor(since);
   const feed = await services.store.readFeed(session, cursor, limit);
   if (!feed) throw new ApiError("signedOut");
 
   const reset = reasonToReset(cursor, feed);
-  if (reset) return { ...(await pull(services, session, { limit })), reset };
+  if (reset) {
+    const firstPage = await pull(services, session, { layout, limit });
+    return { ...firstPage, reset };
+  }
 
   const { head, entries, lastSeq } = feed;
   const more = entries.length === limit && lastSeq < head.seq;
+  const { changes, tombstones } = groupByKind(entries, (grant) =>
+    passFor(services.vault, grant, session.deviceId),
+  );
   return {
     format: SYNC_FORMAT,
     cursor: writeCursor(more ? lastSeq : head.seq, head),
     more,
     reset: null,
-    ...groupByKind(entries, (grant) =>
-      passFor(services.vault, grant, session.deviceId),
-    ),
+    changes:
+      layout === "columns" ? mapValues(changes, convertRowsToColumns) : changes,
+    tombstones,
   };
 }

@@ -10,7 +10,10 @@ import { push } from "./push.js";
 
 const atMost = (ceiling) => (value) => Math.min(value, ceiling);
 
+const layoutSchema = z.enum(["rows", "columns"]).default("rows");
+
 const pullQuery = z.object({
+  layout: layoutSchema,
   since: z.string().optional(),
   wait: z.coerce
     .number()
@@ -31,6 +34,7 @@ const anyFormat = z.object({ format: z.int().default(1) });
 const pushBody = z.object({
   sentAt: timeSchema.default(now),
   since: z.string().nullish(),
+  layout: layoutSchema,
   edits: z
     .array(z.unknown())
     .max(
@@ -40,25 +44,26 @@ const pushBody = z.object({
 });
 
 export function syncRoutes(services) {
-  async function answerPull({ session, query }, response) {
-    const range = parse(pullQuery, query);
-    const page = await longPoll(services, session, range, response);
+  async function handlePull({ session, query }, response) {
+    const options = parse(pullQuery, query);
+    const page = await longPoll(services, session, options, response);
     if (services.stopping.aborted) response.set("Connection", "close");
     if (page.more) response.set("Next-Cursor", page.cursor);
     response.json(page);
   }
 
-  async function answerPush({ session, body }, response) {
+  async function handlePush({ session, body }, response) {
     const { format } = parse(anyFormat, body);
     if (format !== SYNC_FORMAT) throw new ApiError("updateNeeded");
 
-    const { since, ...batch } = parse(pushBody, body);
+    const { since, layout, ...batch } = parse(pushBody, body);
     const results = await push(services, session, batch);
     if (since === undefined) return response.json({ results });
-    response.json({ results, page: await pull(services, session, { since }) });
+    const page = await pull(services, session, { since, layout });
+    response.json({ results, page });
   }
 
   return Router()
-    .get("/sync", answerPull)
-    .post("/sync", jsonBody(LIMITS.pushBytes), answerPush);
+    .get("/sync", handlePull)
+    .post("/sync", jsonBody(LIMITS.pushBytes), handlePush);
 }

@@ -57,6 +57,18 @@ export default function feed(backend) {
     assert.deepEqual(await owner.pullAfresh("&limit=2"), await owner.pull());
   });
 
+  it("sends each kind as one array per field with layout=columns", async () => {
+    const client = await signUp(backend);
+    const sites = [newSite({ name: "Fen" }), newSite({ name: "Heath" })];
+    await expectAccepted(client, ...sites);
+
+    const { changes } = await page(client, "layout=columns");
+
+    assert.deepEqual(Object.keys(changes.site), RECORD_FIELDS.site);
+    assert.deepEqual(changes.site.id, [sites[0].recordId, sites[1].recordId]);
+    assert.deepEqual(changes.site.name, ["Fen", "Heath"]);
+  });
+
   it("answers a push with the page that follows it", async () => {
     const { owner, cameraId } = await ownerWithCamera(backend);
     const { cursor: since } = await page(owner);

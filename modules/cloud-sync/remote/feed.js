@@ -4,6 +4,7 @@ import { encodeText, readJson } from "../../transport/index.js";
 import { emptyNews, withPage } from "./news.js";
 import { parsePage, parseResults } from "./replies.js";
 
+const PAGE_LAYOUT = "columns";
 const ROWS_PER_PAGE = 2000;
 const ONE_PACKET_BYTES = 1024;
 const SHORTEST_TIMEOUT_MS = 15_000;
@@ -27,8 +28,8 @@ export function createFeed(call) {
   // The pages of a pull that was cut short, so that the next one carries on from them.
   let unfinished = null;
 
-  /** A reply that begins in time and ends too late earns a longer deadline. Silence does not. */
-  async function callPatiently(
+  /** Doubles `timeoutMs` for later calls if the headers arrive but the body times out. */
+  async function callWithAdaptiveTimeout(
     method,
     path,
     { extraMs, onHeaders, ...options },
@@ -56,6 +57,7 @@ export function createFeed(call) {
   /** The headers name the next page's cursor well before this page has arrived. */
   function requestPage(since, signal, waitSeconds = 0) {
     const query = new URLSearchParams({
+      layout: PAGE_LAYOUT,
       limit: ROWS_PER_PAGE,
       wait: waitSeconds,
     });
@@ -63,7 +65,7 @@ export function createFeed(call) {
 
     let reply;
     const nextCursor = new Promise((resolve) => {
-      reply = callPatiently("GET", `/sync?${query}`, {
+      reply = callWithAdaptiveTimeout("GET", `/sync?${query}`, {
         signal,
         extraMs: waitSeconds * 1000,
         onHeaders: (headers) => resolve(headers.get("Next-Cursor")),
@@ -104,11 +106,12 @@ export function createFeed(call) {
     async push({ edits, since, sentAt, signal }) {
       const { headers, body } = pack({
         format: SYNC_FORMAT,
+        layout: PAGE_LAYOUT,
         sentAt,
         edits,
         since,
       });
-      const reply = await callPatiently("POST", "/sync", {
+      const reply = await callWithAdaptiveTimeout("POST", "/sync", {
         signal,
         headers,
         body,

@@ -1,15 +1,22 @@
 import { z } from "zod";
-import { SYNC_FORMAT } from "../../rules/index.js";
+import { convertColumnsToRows, SYNC_FORMAT } from "../../rules/index.js";
 import { Failure } from "../../transport/index.js";
 import { serverTrouble } from "./api.js";
 
-// Checking every field of 10,000 rows would cost more than fetching them.
-const rowSchema = z.custom((row) => typeof row?.id === "string");
+const haveEqualLengths = (columns) =>
+  Object.values(columns).every(({ length }) => length === columns.id.length);
+
+// Only `id` values are validated: validating every value would cost more than the download.
+const columnsSchema = z
+  .object({ id: z.array(z.string()) })
+  .catchall(z.custom(Array.isArray))
+  .refine(haveEqualLengths)
+  .transform(convertColumnsToRows);
 const pageSchema = z.object({
   cursor: z.string(),
   more: z.boolean(),
   reset: z.string().nullable(),
-  changes: z.record(z.string(), z.array(rowSchema)),
+  changes: z.record(z.string(), columnsSchema),
   tombstones: z.record(z.string(), z.array(z.string())),
 });
 const resultSchema = z.discriminatedUnion("outcome", [

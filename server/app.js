@@ -3,6 +3,7 @@ import cors from "cors";
 import express from "express";
 import helmet from "helmet";
 import { accountRoutes } from "./accounts/accountRoutes.js";
+import { detectDeletedAccount } from "./accounts/deletedSessions.js";
 import { authenticate } from "./accounts/sessions.js";
 import { signInRoutes } from "./accounts/signInRoutes.js";
 import { serialRoutes } from "./claims/routes.js";
@@ -51,6 +52,6 @@ export function createApp(services) {
   app.use(() => {
     throw new ApiError("notFound");
   });
-  app.use(answerError(services));
+  app.use(detectDeletedAccount(services), answerError(services));
   return app;
 }

@@ -8,6 +8,8 @@ export default function createServices({ platform, accounts }) {
   const link = createCameraLink({ platform, cloud });
   const sdCard = createSdCard({ platform, link, cloud });
   const mountPhotos = createMountPhotos({ platform, cloud });
+  cloud.onAccountDeleted(sdCard.erase);
+  cloud.onAccountDeleted(mountPhotos.erase);
 
   // The cloud is last, so that the others are listening before it says a camera has gone.
   const started = [sdCard, mountPhotos, cloud];

@@ -65,7 +65,8 @@ export function createAccounts(platform) {
     await sessions.save({ ...session, token: null }).catch(() => {});
   }
 
-  async function forget(session) {
+  async function eraseLocalData(session) {
+    if (currentSession() !== session) return;
     await announceEnd();
     try {
       await sessions.erase(session);
@@ -82,7 +83,7 @@ export function createAccounts(platform) {
     await createApi(platform, session)("POST", "/auth/signout", {
       timeoutMs: SIGN_OUT_TIMEOUT_MS,
     }).catch(() => {});
-    await forget(session);
+    await eraseLocalData(session);
   }
 
   return {
@@ -97,8 +98,8 @@ export function createAccounts(platform) {
 
     /** After a 401: the account's data stays, for when the same user is back. */
     expire: (session) => inTurn(expire, session),
-    /** Erases all that the phone holds of the account. */
-    forget: (session) => inTurn(forget, session),
+    /** Erases the stored rows, queue and secrets of `session`, unless another session has replaced it. */
+    eraseLocalData: (session) => inTurn(eraseLocalData, session),
     /** The listener is awaited, so that nothing is written after the data is erased. */
     onSessionEnd(listener) {
       endListeners.add(listener);

@@ -2,6 +2,7 @@ import { createStore } from "zustand/vanilla";
 import { createEditActions } from "./edits/actions.js";
 import { createEditIds } from "./edits/ids.js";
 import { createLedger } from "./edits/ledger.js";
+import { createAccountDeletion } from "./engine/accountDeletion.js";
 import { followConnectivity } from "./engine/connectivity.js";
 import { createDepartures } from "./engine/departures.js";
 import { createExchange } from "./engine/exchange.js";
@@ -38,6 +39,7 @@ export function createCloud({ platform, accounts, clock = () => Date.now() }) {
   const ledger = createLedger({ storage: platform.storage, session, store });
   const keyring = createKeyring(createVault(platform.secrets, userId));
   const departures = createDepartures(keyring);
+  const accountDeletion = createAccountDeletion(accounts, session);
   const parts = { store, ledger, keyring, session, now, newId, newEditId };
 
   function setStatus(status) {
@@ -46,10 +48,16 @@ export function createCloud({ platform, accounts, clock = () => Date.now() }) {
     store.setState({ status: { ...status, lastSyncAt } });
   }
 
-  const call = createApi(platform, {
-    token,
-    onSignedOut: () => accounts.expire(session),
-  });
+  function onUnauthorized(error) {
+    if (error.code === "accountDeleted") {
+      // After a storage error the session stays stored, so the next start retries.
+      accountDeletion.eraseLocalData().catch(() => {});
+    } else {
+      accounts.expire(session);
+    }
+  }
+
+  const call = createApi(platform, { token, onUnauthorized });
   const exchange = createExchange({
     ...parts,
     departures,
@@ -82,6 +90,7 @@ export function createCloud({ platform, accounts, clock = () => Date.now() }) {
     setPaused: loop.setPaused,
     setForeground: loop.setForeground,
     onCameraGone: departures.subscribe,
+    onAccountDeleted: accountDeletion.addListener,
 
     ...edits,
     ...createOnlineActions({ call, syncNow, newId }),
@@ -93,7 +102,7 @@ export function createCloud({ platform, accounts, clock = () => Date.now() }) {
 
     async deleteAccount() {
       await call("DELETE", "/account");
-      await accounts.forget(session);
+      await accountDeletion.eraseLocalData();
     },
   };
 }

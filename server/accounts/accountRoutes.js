@@ -4,6 +4,7 @@ import { ago, HOUR, now } from "../durations.js";
 import { ApiError } from "../http/errors.js";
 import { jsonBody, parse } from "../http/input.js";
 import { redeemCode } from "./codes.js";
+import { recordDeletedSessions } from "./deletedSessions.js";
 import { hashPassword, isPasswordOf } from "./passwords.js";
 import { endSessions } from "./sessions.js";
 import { passwordFields } from "./users.js";
@@ -53,9 +54,10 @@ export function accountRoutes({ store, vault, writer, limit }) {
 
   async function deleteAccount({ session }, response) {
     const edit = { type: "user.remove", recordId: session.userId };
-    await writer.apply(session, edit, (world) =>
-      world.remove("code", session.email),
-    );
+    await writer.apply(session, edit, (world) => {
+      world.remove("code", session.email);
+      recordDeletedSessions(world, session.userId);
+    });
     response.sendStatus(204);
   }
 

@@ -40,12 +40,18 @@ export function endSessions(world, userId, { except } = {}) {
   }
 }
 
+/** Returns the hash of the request's bearer token, or undefined if it has none. */
+export function readTokenHash(request) {
+  const token = request.get("Authorization")?.match(/^Bearer +(\S+)$/i)?.[1];
+  return token && hashToken(token);
+}
+
 /** Sets `request.session`, or answers 401. */
 export const authenticate =
   ({ store, writer }) =>
   async (request, response, next) => {
-    const token = request.get("Authorization")?.match(/^Bearer +(\S+)$/i)?.[1];
-    const session = token && (await store.findSession(hashToken(token)));
+    const tokenHash = readTokenHash(request);
+    const session = tokenHash && (await store.findSession(tokenHash));
     if (!session || session.lastSyncAt < ago(SESSION_LIFE)) {
       throw new ApiError("signedOut");
     }

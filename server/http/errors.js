@@ -1,6 +1,7 @@
 const PROBLEMS = {
   malformed: [400, "The server could not read that request."],
   signedOut: [401, "You have been signed out. Sign in again."],
+  accountDeleted: [401, "This account has been deleted."],
   wrongCredentials: [
     401,
     "That email and password don't match. Try again, or sign in with a code.",

@@ -3,12 +3,14 @@ import { pluck } from "./rows.js";
 
 /** Reads that need no lock. */
 export function createLookups(sequelize) {
-  const { camera, invite, membership, photo, placement, user } =
+  const { camera, deletedSession, invite, membership, photo, placement, user } =
     sequelize.models;
   return {
     ping: () => sequelize.authenticate(),
 
     findUser: (email) => user.findOne({ where: { email }, raw: true }),
+
+    findDeletedSession: (tokenHash) => deletedSession.findByPk(tokenHash),
 
     /** Every camera that has had a serial, removed ones too, oldest first. */
     findCameras: (serial) =>

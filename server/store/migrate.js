@@ -3,11 +3,13 @@ import { Umzug } from "umzug";
 import * as records from "./migrations/001-records.js";
 import * as bookkeeping from "./migrations/002-bookkeeping.js";
 import * as anyClient from "./migrations/003-any-client.js";
+import * as deletedSessions from "./migrations/004-deleted-sessions.js";
 
 const migrations = [
   { name: "001-records", ...records },
   { name: "002-bookkeeping", ...bookkeeping },
   { name: "003-any-client", ...anyClient },
+  { name: "004-deleted-sessions", ...deletedSessions },
 ];
 
 /** Umzug's own Sequelize storage would write outside our transaction. */

@@ -100,17 +100,22 @@ const COLUMNS = {
     triesLeft: INTEGER,
     expiresAt: DATE,
   },
+  deletedSession: { id: { type: TEXT, primaryKey: true }, createdAt: DATE },
   mail: { message: JSON, createdAt: DATE, dueAt: DATE },
 };
+
+// Sequelize's default name would be camel case, and raw SQL does not quote table names.
+const TABLE_NAMES = { deletedSession: "deleted_sessions" };
 
 export const STORED_KINDS = Object.keys(COLUMNS);
 
 export function defineModels(sequelize) {
   for (const [kind, columns] of Object.entries(COLUMNS)) {
-    sequelize.define(kind, {
-      id: { type: UUID, primaryKey: true },
-      ...columns,
-    });
+    sequelize.define(
+      kind,
+      { id: { type: UUID, primaryKey: true }, ...columns },
+      { tableName: TABLE_NAMES[kind] },
+    );
   }
   sequelize.define(
     "rateLimit",

@@ -36,11 +36,14 @@ export async function clearSessions(sequelize, where) {
 }
 
 export async function prune(sequelize) {
-  const { code, mail, rateLimit, receipt } = sequelize.models;
+  const { code, deletedSession, mail, rateLimit, receipt } = sequelize.models;
   await runSql({ sequelize }, RAISE_FLOORS, [ago(TOMBSTONE_LIFE)]);
   await receipt.destroy({ where: { createdAt: olderThan(RECEIPT_LIFE) } });
   await mail.destroy({ where: { createdAt: olderThan(MAIL_LIFE) } });
   await code.destroy({ where: { expiresAt: olderThan(0) } });
   await rateLimit.destroy({ where: { expire: { [Op.lt]: Date.now() } } });
+  await deletedSession.destroy({
+    where: { createdAt: olderThan(SESSION_LIFE) },
+  });
   await clearSessions(sequelize, { lastSyncAt: olderThan(SESSION_LIFE) });
 }

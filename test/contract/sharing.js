@@ -198,6 +198,6 @@ export default function sharing(backend) {
       null,
     );
     assert.equal((await owner.pull()).invite.size, 0);
-    await expectError(member.request("GET", "/sync"), 401, "signedOut");
+    await expectError(member.request("GET", "/sync"), 401, "accountDeleted");
   });
 }

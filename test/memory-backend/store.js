@@ -68,6 +68,8 @@ export function createMemoryStore() {
     findSession,
     takeDueMail,
     removeMail: (id) => write({}, (world) => world.remove("mail", id)),
+    findDeletedSession: async (tokenHash) =>
+      stored.get("deletedSession", tokenHash),
     findUser: async (email) => stored.where("user", "email", email)[0],
     findCameras: async (serial) => stored.where("camera", "serial", serial),
     async findPhoto(placementId, memberId) {

@@ -1,4 +1,5 @@
 import assert from "node:assert/strict";
+import { hash } from "node:crypto";
 import { after, before, it } from "node:test";
 import { createLog } from "../../server/log.js";
 import { expireInvites } from "../../server/sharing/expiry.js";
@@ -141,6 +142,17 @@ export default function storage(server) {
       ]),
       [{ tokenHash: null }],
     );
+  });
+
+  it("a deleted account's token hashes are pruned after 180 days", async () => {
+    const client = await signUp(server);
+    const tokenHash = hash("sha256", client.token, "base64url");
+    await expectSuccess(client.request("DELETE", "/account"));
+    await age("deleted_sessions", "createdAt", "181 days", { id: tokenHash });
+
+    await store.prune();
+
+    await expectError(client.request("GET", "/sync"), 401, "signedOut");
   });
 
   it("an invitation expires after 7 days, and is forgotten 90 days later", async () => {

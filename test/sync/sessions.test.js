@@ -103,6 +103,30 @@ for (const [way, leave] of Object.entries({
   });
 }
 
+test("deleting the account on another device erases this phone's local data", async (t) => {
+  const { phone, client, cameraId, keychain } = await phoneWithKeychain(t);
+  await client.request("DELETE", "/account");
+
+  await phone.cloud.syncNow();
+
+  assert.equal((await signedOut(phone)).expiredEmail, null);
+  const localData = (await storedText(phone.platform)) + [...keychain].join();
+  assert.ok(!localData.includes(cameraId));
+  assert.ok(!localData.includes(client.email));
+});
+
+test("deleting the account on another device calls the onAccountDeleted listeners", async (t) => {
+  const { phone, client } = await phoneWithCamera(t);
+  const listener = t.mock.fn();
+  phone.cloud.onAccountDeleted(listener);
+  await client.request("DELETE", "/account");
+
+  await phone.cloud.syncNow();
+  await signedOut(phone);
+
+  assert.equal(listener.mock.callCount(), 1);
+});
+
 test("a reinstall clears what the keychain kept", async (t) => {
   const { phone, keychain } = await phoneWithKeychain(t);
   await phone.close();

@@ -27,7 +27,7 @@ async function refusalFrom(response) {
 }
 
 /** `call(method, path, options)` answers with the reply's body, or throws a Failure. */
-export function createApi(platform, { token, onSignedOut } = {}) {
+export function createApi(platform, { token, onUnauthorized } = {}) {
   const credentials = token ? { Authorization: `Bearer ${token}` } : {};
 
   return async function call(method, path, options = {}) {
@@ -43,7 +43,7 @@ export function createApi(platform, { token, onSignedOut } = {}) {
         },
       );
     } catch (error) {
-      if (error.status === UNAUTHORIZED) onSignedOut?.();
+      if (error.status === UNAUTHORIZED) onUnauthorized?.(error);
       if (!UNREACHED.includes(error.code)) throw error;
       throw new Failure(
         "offline",

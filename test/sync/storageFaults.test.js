@@ -55,6 +55,21 @@ test("damaged rows are pulled afresh, and the queue is kept", async (t) => {
   assert.equal((await client.pull()).site.size, 1);
 });
 
+test("a corrupt checkpoint causes a full pull", async (t) => {
+  const { phone, client, cameraId } = await phoneWithCamera(t);
+  await phone.close();
+  await client.push(cameraUpdate(cameraId, { name: "Ash" }));
+  await phone.platform.storage.setItem(
+    `sync/${client.userId}/checkpoint`,
+    '{"format":1,"val',
+  );
+
+  await phone.restart();
+  await phone.cloud.syncNow();
+
+  assert.deepEqual(namesOn(phone), ["Ash"]);
+});
+
 test("storage that cannot be read is reported, and not taken for empty", async (t) => {
   const { phone, cameraId } = await phoneWithCamera(t);
   goOffline(phone);

@@ -46,7 +46,12 @@ export function createReplica(storage, keys) {
 
     async loadCheckpoint() {
       const text = await storage.getItem(keys.checkpoint);
-      checkpoint = decode(text, keys.checkpoint) ?? NEVER_SYNCED;
+      try {
+        checkpoint = decode(text, keys.checkpoint) ?? NEVER_SYNCED;
+      } catch (error) {
+        // With invalid JSON, `checkpoint` stays NEVER_SYNCED and the next pull starts from the beginning.
+        if (!(error instanceof SyntaxError)) throw error;
+      }
     },
 
     loadRows: (kinds, storedKeys) =>

@@ -1,12 +1,20 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { LIMITS } from "@gloaming/modules/rules";
 import { share, signUp } from "../support/accounts.js";
 import {
   cameraUpdate,
   settingsReport,
   statusReport,
 } from "../support/edits.js";
-import { goOffline, goOnline, namesOn, SPOT, usingServer } from "./support.js";
+import {
+  goOffline,
+  goOnline,
+  namesOn,
+  pairedCamera,
+  SPOT,
+  usingServer,
+} from "./support.js";
 
 const { backend, openPhone, phoneWithCamera } = usingServer();
 
@@ -148,4 +156,21 @@ test("a phone whose clock is a day slow still opens the newest placement", async
   assert.equal(openNotes(), "Second");
   await goOnline(slow);
   assert.equal(openNotes(), "Second");
+});
+
+test("a queue larger than LIMITS.pushBytes is sent in several requests", async (t) => {
+  const phone = await openPhone(t);
+  // After a restore, each camera is sent again with its revocation list.
+  const revocationList = "x".repeat(LIMITS.pushBytes / 10);
+  const cameraCount = 11;
+  goOffline(phone);
+  for (let index = 0; index < cameraCount; index++) {
+    await phone.cloud.addCamera(pairedCamera({ revocationList }));
+  }
+
+  await goOnline(phone);
+
+  const { waiting, refused } = phone.state();
+  assert.deepEqual([waiting.length, refused.length], [0, 0]);
+  assert.equal(phone.rows("camera").length, cameraCount);
 });

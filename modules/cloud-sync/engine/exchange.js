@@ -2,6 +2,7 @@ import { LIMITS } from "../../rules/index.js";
 import { entriesForLostRecords } from "../edits/lostRecords.js";
 import { recordResults, renewRejected } from "../edits/results.js";
 import { ROW_KINDS } from "../local/replica.js";
+import { getBatchSize } from "../remote/batchSize.js";
 
 const isPairing = ({ type }) => type === "camera.add";
 
@@ -59,10 +60,13 @@ export function createExchange(context) {
     return { ...edit, fields: { ...fields, claimSecret } };
   }
 
-  async function push(signal) {
-    const sent = ledger.waiting().slice(0, LIMITS.editsPerPush);
+  async function pushBatch(signal) {
+    const entries = ledger.waiting().slice(0, LIMITS.editsPerPush);
+    const edits = await Promise.all(entries.map(toWire));
+    const batchSize = getBatchSize(edits);
+    const sent = entries.slice(0, batchSize);
     const { results, news } = await feed.push({
-      edits: await Promise.all(sent.map(toWire)),
+      edits: edits.slice(0, batchSize),
       since: ledger.checkpoint().cursor,
       sentAt: now(),
       signal,
@@ -97,7 +101,7 @@ export function createExchange(context) {
     async catchUp(signal) {
       // A restore ends every session, and edits must not be judged until what it lost is back.
       if (!hasPulled || !hasEdits()) await pull({ signal });
-      while (hasEdits()) await push(signal);
+      while (hasEdits()) await pushBatch(signal);
       // Passes name a device, so one that was given a new id needs them all again.
       if (ledger.checkpoint().deviceId !== session.deviceId) {
         await pull({ signal, since: null });

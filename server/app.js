@@ -16,6 +16,12 @@ import { syncRoutes } from "./sync/routes.js";
 
 const PREFLIGHT_CACHE_SECONDS = 3600;
 
+// The API serves no HTML. Helmet's default policy allows more, and adds 200 bytes to every response.
+const CONTENT_SECURITY_POLICY = {
+  useDefaults: false,
+  directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] },
+};
+
 function forbidCaching(request, response, next) {
   response.set("Cache-Control", "no-store");
   next();
@@ -27,7 +33,12 @@ export function createApp(services) {
   app.set("trust proxy", settings.trustedProxies);
   app.set("etag", false);
 
-  app.use(logRequests(log), helmet(), forbidCaching, compression());
+  app.use(
+    logRequests(log),
+    helmet({ contentSecurityPolicy: CONTENT_SECURITY_POLICY }),
+    forbidCaching,
+    compression(),
+  );
   if (settings.corsOrigins.length > 0) {
     app.use(
       cors({

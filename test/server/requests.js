@@ -102,6 +102,15 @@ export default function requests(server) {
     }
   });
 
+  it("the Content-Security-Policy allows no resources and no framing", async () => {
+    const { headers } = await send(server, "GET", "/health");
+
+    assert.equal(
+      headers.get("Content-Security-Policy"),
+      "default-src 'none';frame-ancestors 'none'",
+    );
+  });
+
   it("replies carry security headers, and web origins are shut out unless listed", async (t) => {
     const Origin = "https://app.example.test";
     const probe = (backend) =>

@@ -11,12 +11,22 @@ function describeUnsaved({ count, unsavedCount }) {
   return `${formatCount(unsavedCount)} of them ${verb} not saved`;
 }
 
+function describeLowerBound({ count, unsavedCount }) {
+  if (unsavedCount > 0) {
+    return `At least ${describeUnsaved({ count, unsavedCount })} on this phone, and the rest can only be checked over WiFi.`;
+  }
+  return `${count === 1 ? "It" : "They"} may not be saved on this phone, which can only be checked over WiFi.`;
+}
+
 /** What a delete or a format will cost. */
 export function describeLoss(loss) {
   if (loss.count === 0) {
     return "The card holds no photos or videos. Anything else on it will be erased. This cannot be undone.";
   }
-  return `${countOf(loss.count, "file")} will be erased from the SD card. ${describeUnsaved(loss)} on this phone. This cannot be undone.`;
+  const unsaved = loss.isLowerBound
+    ? describeLowerBound(loss)
+    : `${describeUnsaved(loss)} on this phone.`;
+  return `${countOf(loss.count, "file")} will be erased from the SD card. ${unsaved} This cannot be undone.`;
 }
 
 /** A wait, no more exact than a radio link allows: "about 20 s", "about 1 h 5 min". */

@@ -16,6 +16,16 @@ test.each([
 });
 
 test.each([
+  [6, 4, "At least 4 of them are not saved on this phone"],
+  [6, 0, "They may not be saved on this phone"],
+  [1, 0, "It may not be saved on this phone"],
+])("losing %d files, at least %d unsaved", (count, unsavedCount, expected) => {
+  expect(describeLoss({ count, unsavedCount, isLowerBound: true })).toContain(
+    expected,
+  );
+});
+
+test.each([
   [0, "about 5 s"],
   [56, "about 1 min"],
   [3590, "about 1 h"],

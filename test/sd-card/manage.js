@@ -209,3 +209,22 @@ fieldTest(
     assert.equal(field.camera.card.files.length, 9);
   },
 );
+
+fieldTest(
+  "a card whose listing fails can still be formatted",
+  cardOf(2, 100),
+  async (field) => {
+    await field.saveAll();
+    field.camera.addFault({
+      on: "camera.listFiles",
+      kind: "error",
+      times: Infinity,
+    });
+
+    const loss = await field.card.describeLoss();
+    await field.card.format(loss);
+
+    assert.equal(loss.isLowerBound, true);
+    assert.deepEqual(field.camera.card.files, []);
+  },
+);

@@ -160,6 +160,32 @@ fieldTest(
 );
 
 fieldTest(
+  "over WiFi, a format counts the unsaved files of a copied card exactly",
+  cardOf(2),
+  async (field) => {
+    await swapForCopy(field);
+
+    const { unsavedCount, isLowerBound } = await field.card.describeLoss();
+
+    assert.equal(unsavedCount, 2);
+    assert.ok(!isLowerBound);
+  },
+);
+
+fieldTest(
+  "over Bluetooth, a format gives only a lower bound for a card with saved files",
+  cardOf(2),
+  async (field) => {
+    await swapForCopy(field);
+    await field.link.dropWifi();
+
+    const { unsavedCount, isLowerBound } = await field.card.describeLoss();
+
+    assert.deepEqual([unsavedCount, isLowerBound], [0, true]);
+  },
+);
+
+fieldTest(
   "files that a damaged index has lost count as unsaved, and are listed again",
   { ...cardOf(6), tuning: { pageSize: 2 } },
   async (field) => {
@@ -226,5 +252,16 @@ fieldTest(
     await field.saveAll();
 
     await assertSavedOnce(field);
+  },
+);
+
+fieldTest(
+  "a format counts a saved file that was edited on a computer as unsaved",
+  cardOf(3),
+  async (field) => {
+    await field.saveAll();
+    editOnComputer(field);
+
+    assert.equal((await field.card.describeLoss()).unsavedCount, 1);
   },
 );

@@ -14,7 +14,7 @@ export async function catchUp(index, remote, options) {
     if (page.storageId !== index.storageId) throw linkFailure("wrongCard");
     card = page;
     index.addPage(bounds, page);
-    onPage({ isNewest: !bounds.beforeId });
+    onPage?.({ isNewest: !bounds.beforeId });
   }
 
   // One known file is listed again, to tell the card from a copy of it.
@@ -26,7 +26,7 @@ export async function catchUp(index, remote, options) {
   async function listGaps() {
     while (index.coverage().gaps.length > 0) {
       // Older pages can wait: the pictures on screen need every connection.
-      await giveWay(signal);
+      await giveWay?.(signal);
       await listPage(index.coverage().gaps[0], "bulk");
       if (card.newestFileId > index.coverage().topId) await listNewest();
     }

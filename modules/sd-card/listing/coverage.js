@@ -1,6 +1,5 @@
 // Which ids of a card have been listed: all up to `topId`, but for the `gaps`
 // (each `{afterId, beforeId}`, newest first) that no page has reached yet.
-import { sumBy } from "es-toolkit/math";
 
 export const NOTHING_LISTED = { topId: 0, gaps: [] };
 
@@ -18,8 +17,3 @@ export const doubtBelow = ({ topId }, beforeId) => ({
   topId,
   gaps: [{ afterId: 0, beforeId }],
 });
-
-/** The most files that a card can hold beyond those listed. */
-export const mostUnlisted = ({ topId, gaps }, newestFileId) =>
-  Math.max(0, newestFileId - topId) +
-  sumBy(gaps, ({ afterId, beforeId }) => beforeId - afterId - 1);

@@ -1,34 +1,43 @@
-import { mostUnlisted } from "../listing/coverage.js";
+import { ignore } from "../../camera-link/index.js";
+import { catchUp } from "../listing/catchUp.js";
 
-/** What deleting `files` would lose or, without them, formatting the card. */
+/**
+ * What deleting `files` would lose or, without them, formatting the card.
+ * With `isLowerBound`, more than `unsavedCount` files may be unsaved.
+ */
 export function createLossCounter(cameraId, { link, slot, indexes, saved }) {
-  async function countUnsaved(files) {
+  async function countLoss(files) {
     await saved.check(files);
-    return files.filter((file) => !saved.placeOf(file)).length;
+    const unsaved = files.filter((file) => !saved.placeOf(file));
+    return { count: files.length, unsavedCount: unsaved.length };
   }
 
-  // Files that this phone has not listed count as unsaved, so the warning is never too mild.
-  async function mostUnsavedOn({ fileCount, newestFileId }, index) {
-    const unlisted = Math.max(
-      mostUnlisted(index.coverage(), newestFileId),
-      fileCount - index.count(),
-    );
-    const unsaved = await countUnsaved(index.newestFirst());
-    return Math.min(unlisted + unsaved, fileCount);
+  // A copied or edited card can report the same status as the indexed one, so every page is read.
+  async function listEveryFile(index, card) {
+    const remote = slot.overWifi(cameraId);
+    index.doubtAll();
+    await catchUp(index, remote, { card, onGone: saved.dropMarks });
+    return index.newestFirst();
   }
 
-  async function describeWholeCard() {
-    await link.refreshStatus();
-    const card = slot.requireCard(cameraId);
+  async function countCardLoss(card) {
     const { storageId, fileCount } = card;
-    const unsavedCount = await indexes.withLoaded(storageId, (index) =>
-      mostUnsavedOn(card, index),
-    );
-    return { storageId, count: fileCount, unsavedCount };
+    const maxSaved = Math.min(fileCount, await saved.countCopies(storageId));
+    const minLoss = { count: fileCount, unsavedCount: fileCount - maxSaved };
+    if (maxSaved === 0) return minLoss;
+
+    // A card that cannot be listed, without WiFi or because it is corrupt, can still be formatted.
+    const files = await indexes
+      .withLoaded(storageId, (index) => listEveryFile(index, card))
+      .catch(ignore);
+    return files ? countLoss(files) : { ...minLoss, isLowerBound: true };
   }
 
   return async function describeLoss(files) {
-    if (!files) return describeWholeCard();
-    return { count: files.length, unsavedCount: await countUnsaved(files) };
+    if (files) return countLoss(files);
+    await link.refreshStatus();
+    const card = slot.requireCard(cameraId);
+    const { storageId, newestFileId } = card;
+    return { storageId, newestFileId, ...(await countCardLoss(card)) };
   };
 }

@@ -10,19 +10,21 @@ export function createManager(cameraId, view, parts) {
   const deleteFiles = createDeleter(cameraId, view, parts);
   const describeLoss = createLossCounter(cameraId, parts);
 
-  // Only the first unsaved file stops it, or a user in front of the lens could never format.
-  async function refuseSurprise(agreed) {
-    const { storageId, unsavedCount } = await describeLoss();
-    const wasHarmless =
-      storageId === agreed.storageId && agreed.unsavedCount === 0;
-    if (wasHarmless && unsavedCount > 0) throw failure("newCapture");
+  async function requireNoCaptureSince({ storageId, newestFileId }) {
+    const status = await link.refreshStatus();
+    if (status.storageId === storageId && status.newestFileId > newestFileId) {
+      throw failure("newCapture");
+    }
   }
 
   /** Takes the loss that the user agreed to, so that a card swapped in since is refused. */
   async function format(agreed) {
     const { storageId } = agreed;
     requireRight(cameraId, "format");
-    await refuseSurprise(agreed);
+    // Checked only if no loss was agreed to, or a user in front of the lens could never format.
+    if (agreed.unsavedCount === 0 && !agreed.isLowerBound) {
+      await requireNoCaptureSince(agreed);
+    }
     await link.camera().files.format(storageId);
 
     await downloads.withdrawCard(storageId);

@@ -71,12 +71,25 @@ export function createLedger({ files, folders }) {
   const dropMarks = (gone) =>
     Promise.allSettled(byCard(gone).map(dropMarksOnCard));
 
+  const loadCard = (storageId) =>
+    Promise.all([load(), galleryMarksOf(storageId).load()]);
+
+  /** Counts the files saved from card `storageId`, whether or not they are still on it. */
+  async function countCopies(storageId) {
+    await loadCard(storageId);
+    const marks = galleryMarksOf(storageId).entries;
+    const onlyKept = [...kept.entries.values()].filter(
+      (copy) => copy.storageId === storageId && !marks.has(copy.key),
+    );
+    return marks.size + onlyKept.length;
+  }
+
   return {
     store,
     publish,
     load,
-    loadCard: (storageId) =>
-      Promise.all([load(), galleryMarksOf(storageId).load()]),
+    loadCard,
+    countCopies,
     whilePassing,
 
     keptCopies: () => [...kept.entries.values()],

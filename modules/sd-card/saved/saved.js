@@ -93,6 +93,7 @@ export function createSaved(parts) {
     store: ledger.store,
     load,
     loadCard: ledger.loadCard,
+    countCopies: ledger.countCopies,
     check,
     placeOf,
     trustIn,

@@ -73,10 +73,21 @@ export function createSdCard(services) {
   // Saved files and their marks stay: they are the user's, and the card may turn up elsewhere.
   const forgetCamera = (cameraId) =>
     Promise.all([
-      downloads.dismiss(cameraId),
+      downloads.removeBatch(cameraId),
       summaries.forgetCamera(cameraId),
       caches.forgetCamera(cameraId),
     ]);
+
+  async function moveToGallery(copies, options) {
+    const outcome = await saved.moveToGallery(copies, options);
+    await downloads.markKeptJobs(outcome.moved, "gallery");
+    return outcome;
+  }
+
+  async function removeCopies(copies) {
+    await saved.remove(copies);
+    await downloads.markKeptJobs(copies, "cancelled");
+  }
 
   async function start() {
     subscriptions = [
@@ -120,8 +131,8 @@ export function createSdCard(services) {
     },
     saved: {
       ...pick(saved, ["store", "placeOf", "uriOf"]),
-      moveToGallery: plainly(saved.moveToGallery),
-      remove: plainly(saved.remove),
+      moveToGallery: plainly(moveToGallery),
+      remove: plainly(removeCopies),
     },
     downloads: {
       ...pick(downloads, ["store", "stateOf", "progressOf", "pause", "resume"]),

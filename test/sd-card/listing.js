@@ -222,6 +222,22 @@ fieldTest(
 );
 
 fieldTest(
+  "a look without WiFi leaves unlisted files in the new count",
+  cardOf(2),
+  async (field) => {
+    await field.openFiles();
+    await field.link.dropWifi();
+    field.camera.animalWalksBy();
+    await untilSummary(field, ({ newCount }) => newCount === 3);
+
+    field.card.markSeen();
+
+    const { byCamera } = field.sdCard.summaries.store.getState();
+    assert.equal(byCamera.get(field.cameraId).newCount, 1);
+  },
+);
+
+fieldTest(
   "a launch gives the latest file without reading any index",
   cardOf(30),
   async (field) => {

@@ -356,3 +356,65 @@ fieldTest(
     assert.equal(field.downloads.stateOf(files[0]), null);
   },
 );
+
+const TWO_SMALL_FILES = { card: plain({ files: 2, fileBytes: 100 }) };
+
+fieldTest(
+  "dismissing a finished batch does not cancel files that were just added",
+  TWO_SMALL_FILES,
+  async (field) => {
+    const { downloads, cameraId } = field;
+    const { files } = await field.look();
+    await field.save([files[0]]);
+
+    await Promise.all([
+      downloads.add(cameraId, [files[1]]),
+      downloads.dismiss(cameraId),
+    ]);
+
+    assert.equal(downloads.store.getState().batches.length, 1);
+    await field.untilPhase("finished");
+    await assertSavedOnce(field);
+  },
+);
+
+fieldTest(
+  "a batch stops counting a file as kept once it is moved to the gallery",
+  TWO_SMALL_FILES,
+  async (field) => {
+    const [copy] = await field.keepAllInApp();
+    field.allowPhotos("granted");
+
+    await field.sdCard.saved.moveToGallery([copy]);
+
+    const { saved, keptInApp } = await field.untilPhase("finished");
+    assert.deepEqual({ saved, keptInApp }, { saved: 2, keptInApp: 1 });
+  },
+);
+
+fieldTest(
+  "a batch stops counting a file as saved once its kept copy is deleted",
+  TWO_SMALL_FILES,
+  async (field) => {
+    const [copy] = await field.keepAllInApp();
+
+    await field.sdCard.saved.remove([copy]);
+
+    const batch = await field.untilPhase("finished");
+    assert.deepEqual([batch.saved, batch.keptInApp], [1, 1]);
+    assertAddsUp(batch);
+  },
+);
+
+fieldTest(
+  "a format leaves no failed file to retry",
+  { card: plain({ files: [{ size: 100, unreadable: true }] }) },
+  async (field) => {
+    await field.saveAll();
+
+    await field.card.format(await field.card.describeLoss());
+
+    const { failed, cancelled } = await field.untilPhase("finished");
+    assert.deepEqual({ failed, cancelled }, { failed: [], cancelled: 1 });
+  },
+);

@@ -120,11 +120,26 @@ export function createDownloads(parts) {
     await files.removeFolder(batches.partsFolderOf(cameraId)).catch(ignore);
   }
 
-  async function dismiss(cameraId) {
+  async function removeBatch(cameraId) {
     await batches.load();
     await cancel(cameraId);
     await batches.remove(cameraId);
     adjustAndShow();
+  }
+
+  // An `add` that ran first has replaced the finished batch that the user meant.
+  async function dismissBatch(cameraId) {
+    if (batches.of(cameraId).counts.queued === 0) await removeBatch(cameraId);
+  }
+
+  /** Sets the jobs of `copies`, which have left app storage, to `state`. */
+  async function markKeptJobs(copies, state) {
+    for (const batch of batches.all()) {
+      const jobs = copies
+        .map(batch.jobFor)
+        .filter((job) => job?.state === "app");
+      await markAll(batch, jobs, state);
+    }
   }
 
   /** Cancels the jobs that `pick(batch)` names, whose files have left the card. */
@@ -148,13 +163,19 @@ export function createDownloads(parts) {
     retryFailed,
     add: (...args) => inOrder(add, ...args),
     cancel: (cameraId) => inOrder(cancel, cameraId),
-    dismiss: (cameraId) => inOrder(dismiss, cameraId),
+    dismiss: (cameraId) => inOrder(dismissBatch, cameraId),
+    removeBatch: (cameraId) => inOrder(removeBatch, cameraId),
+    markKeptJobs,
     pause: (cameraId) => setPaused(cameraId, "user"),
     resume: (cameraId) => setPaused(cameraId, null),
     progressOf: (file) =>
       (runner.taskFor(file)?.bytes ?? 0) / (file.sizeBytes || 1),
     withdrawFiles: (gone) => withdraw((batch) => gone.map(batch.jobFor)),
     withdrawCard: (storageId) =>
-      withdraw((batch) => [...batch.queuedOn(storageId)]),
+      withdraw((batch) =>
+        [...batch.queued(), ...batch.failed].filter(
+          ({ file }) => file.storageId === storageId,
+        ),
+      ),
   };
 }

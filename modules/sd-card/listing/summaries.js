@@ -120,9 +120,11 @@ export function createSummaries({ files, folders, slot, indexes }) {
   }
 
   function markSeen(storageId, seenId) {
-    if (seenId > ofCard(storageId).seenId) {
-      note(storageId, { seenId, newCount: 0 });
-    }
+    if (seenId <= ofCard(storageId).seenId) return;
+    const { newestFileId = 0, newCount } = ofCard(storageId);
+    // Without WiFi the index can end below `newestFileId`, and the files above it stay new.
+    const unseenIdCount = Math.max(0, newestFileId - seenId);
+    note(storageId, { seenId, newCount: Math.min(newCount, unseenIdCount) });
   }
 
   return {

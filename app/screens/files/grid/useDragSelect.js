@@ -1,5 +1,5 @@
 import { select } from "@gloaming/modules/sd-card";
-import { useEffect, useEffectEvent, useState } from "react";
+import { useEffectEvent, useLayoutEffect, useState } from "react";
 import { Gesture } from "react-native-gesture-handler";
 import { clamp } from "react-native-reanimated";
 import { tick } from "../../../utils/haptics";
@@ -52,7 +52,8 @@ export default function useDragSelect({ layout, metrics, scroll, selection }) {
     scroll.scrollTo(scroll.getOffset() + pull * CREEP.maxPoints);
     reach(drag.finger, drag);
   });
-  useEffect(() => {
+  // A passive effect is cleaned up late, so the interval could fire with `drag` already null.
+  useLayoutEffect(() => {
     if (!isCreeping) return;
     const timer = setInterval(() => creep(), CREEP.everyMs);
     return () => clearInterval(timer);

@@ -39,10 +39,11 @@ export default function useGridScroll({ layout, headerHeight, viewHeight }) {
     if (newY === y) follow(offset.current);
     else scrollTo(headerHeight + newY);
   });
+  // A change of `headerHeight` moves the rows without a scroll event.
   useLayoutEffect(() => {
     holdPlace(shownLayout.current);
     shownLayout.current = layout;
-  }, [layout]);
+  }, [layout, headerHeight]);
 
   const scroll = {
     rowTop,

@@ -1,4 +1,5 @@
 import { Image } from "expo-image";
+import { useState } from "react";
 import { View } from "react-native";
 import usePicture from "../hooks/usePicture";
 import Icon from "./Icon";
@@ -15,8 +16,10 @@ export default function Thumbnail({
   contentFit = "cover",
 }) {
   const { uri, isUnavailable } = usePicture(cameraId, file, size, isWanted);
+  const [undecodableUri, setUndecodableUri] = useState();
   // A preview is laid over its thumbnail, which is the better thing to fall back on.
-  const showsIcon = isUnavailable && size === "thumb";
+  const showsIcon =
+    (isUnavailable || uri === undecodableUri) && size === "thumb";
 
   return (
     <View aria-hidden style={styles.frame}>
@@ -28,6 +31,7 @@ export default function Thumbnail({
         recyclingKey={file.key}
         cachePolicy="memory"
         contentFit={contentFit}
+        onError={() => setUndecodableUri(uri)}
         style={styles.picture}
       />
     </View>

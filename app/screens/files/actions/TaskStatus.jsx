@@ -5,7 +5,6 @@ import ProgressBar from "../../../components/ProgressBar";
 import Sheet from "../../../components/Sheet";
 import Text from "../../../components/Text";
 import usePlatform from "../../../hooks/usePlatform";
-import { countOf } from "../../../utils/format";
 import FailureList from "../FailureList";
 import styles from "./TaskStatus.styles";
 
@@ -25,9 +24,8 @@ function Progress({ label, fraction, cancel }) {
   );
 }
 
-function Failures({ failed, failedAs, onClose }) {
+function Failures({ title, failed, onClose }) {
   const { systemSettings } = usePlatform();
-  const title = `${countOf(failed.length, "file")} ${failedAs}`;
   return (
     <Sheet visible title={title} onClose={onClose}>
       <FailureList failures={failed} />

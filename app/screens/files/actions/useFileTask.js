@@ -1,5 +1,8 @@
-import { useEffect, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import useAction from "../../../hooks/useAction";
+import useKeepAwake from "../../../hooks/useKeepAwake";
+import useToast from "../../../hooks/useToast";
+import { countOf } from "../../../utils/format";
 
 /**
  * One action on some files at a time. `run(work)` keeps what it throws; inside it,
@@ -12,6 +15,23 @@ export default function useFileTask() {
 
   const cancel = progress?.cancel;
   useEffect(() => cancel, [cancel]);
+  // A locked screen suspends the app, which would fail the rest of a long delete or share.
+  useKeepAwake(progress !== null);
+
+  const toast = useToast();
+  const isMounted = useRef(false);
+  useEffect(() => {
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+    };
+  }, []);
+
+  function reportFailures(failed, failedAs) {
+    const title = `${countOf(failed.length, "file")} ${failedAs}`;
+    if (isMounted.current) setFailures({ title, failed });
+    else toast(title);
+  }
 
   /** Resolves with whether the step succeeded for every file. */
   async function track({ label, failedAs, canCancel }, step) {
@@ -25,7 +45,7 @@ export default function useFileTask() {
           setProgress((shown) => shown && { ...shown, fraction: done / total }),
       });
       const failed = outcome?.failed ?? [];
-      if (failed.length > 0) setFailures({ failedAs, failed });
+      if (failed.length > 0) reportFailures(failed, failedAs);
       return failed.length === 0;
     } finally {
       setProgress(null);

@@ -10,17 +10,18 @@ export default function useCurrentFile(files, firstKey, byVisit) {
   const ordered = useMemo(() => days.flatMap((day) => day.files), [days]);
   const [place, setPlace] = useState({ key: firstKey, position: 0 });
 
-  // With no key yet it follows the newest file, which may still be on its way.
-  const wantedKey = place.key ?? files[0]?.key;
+  // Until `firstKey` is given, the newest file is shown.
+  const pinnedKey = place.key ?? firstKey;
+  const currentKey = pinnedKey ?? files[0]?.key;
   const found = useMemo(
-    () => ordered.findIndex(({ key }) => key === wantedKey),
-    [ordered, wantedKey],
+    () => ordered.findIndex(({ key }) => key === currentKey),
+    [ordered, currentKey],
   );
   const position =
     found < 0 ? Math.min(place.position, ordered.length - 1) : found;
   const file = ordered[position];
   const hasMoved = file?.key !== place.key || position !== place.position;
-  if (file && place.key && hasMoved) setPlace({ key: file.key, position });
+  if (file && pinnedKey && hasMoved) setPlace({ key: file.key, position });
 
   const group = useMemo(() => {
     const day = days.find((each) => each.files.includes(file))?.files ?? [];

@@ -1,5 +1,5 @@
 import { sizeOf } from "@gloaming/modules/sd-card";
-import { useState } from "react";
+import { useMemo, useState } from "react";
 import Button from "../../../components/Button";
 import EmptyState from "../../../components/EmptyState";
 import Notice from "../../../components/Notice";
@@ -16,6 +16,7 @@ import useFileTask from "../actions/useFileTask";
 import Tick from "../Tick";
 import useCard from "../useCard";
 import useLoaded from "../useLoaded";
+import useSavedRevision from "../useSavedRevision";
 import CardSpace from "./CardSpace";
 
 const GROUPS = [
@@ -37,7 +38,9 @@ const GROUPS = [
 export default function FreeUpSpace({ navigation, route }) {
   const { cameraId } = route.params;
   const { card, index } = useCard(cameraId);
-  const { value: plan, error } = useLoaded(card.planFreeUp, index);
+  const revision = useSavedRevision();
+  const planInput = useMemo(() => ({ index, revision }), [index, revision]);
+  const { value: plan, error } = useLoaded(card.planFreeUp, planInput);
   const isShared = useMembers(cameraId).length > 1;
   const [ticked, setTicked] = useState({ certain: true, older: false });
   const task = useFileTask();

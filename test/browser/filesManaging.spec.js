@@ -83,12 +83,11 @@ test("Free up space offers only checked copies, and older ones need their own ti
     totalBytes: 20e6,
   });
   const { page } = await openPhone({ account: owner });
-  async function connectAndSave(position) {
+  async function connectAndSave(tileIndex) {
     await openFiles(page);
-    await selectTiles(page, position);
+    await selectTiles(page, tileIndex);
     await button(page, "Save").click();
-    await button(page, "Dismiss").click();
-    await expect(button(page, "Dismiss")).toBeHidden();
+    await expect(tiles(page).nth(tileIndex)).toHaveAccessibleName(/, Saved$/);
   }
   await connectAndSave(3);
   await page.reload();
@@ -115,6 +114,51 @@ test("Free up space offers only checked copies, and older ones need their own ti
   await confirmDelete(page, "It is saved on this phone");
   await expect(page.getByText("No saved files on the card")).toBeVisible();
   expect(namesOn(camera)).toEqual(["IMG_0003.JPG", "IMG_0004.JPG"]);
+});
+
+test("Free up space offers files that finish saving while it is open", async ({
+  stack,
+  openPhone,
+}) => {
+  const { page, camera } = await browseCard(
+    { stack, openPhone },
+    { card: noiseCard(2) },
+  );
+  const removeFault = camera.addFault({
+    on: "file",
+    kind: "silence",
+    times: Infinity,
+  });
+  await saveNew(page);
+  await button(page, "Pause saving").click();
+  await button(page, "More").click();
+  await button(page, /^Free up space/).click();
+  await expect(page.getByText("No saved files on the card")).toBeVisible();
+
+  removeFault();
+  await button(page, "Resume saving").click();
+
+  await expect(button(page, "Free up 400 kB")).toBeVisible();
+});
+
+test("a failed delete is reported after the user has left the selection", async ({
+  stack,
+  openPhone,
+}) => {
+  const { page, camera } = await browseCard(
+    { stack, openPhone },
+    { card: { drawn: false, files: [{ locked: true }] } },
+  );
+  camera.addFault({ on: "camera.delete", kind: "silence" });
+  await selectTiles(page, 0);
+  await button(page, "Delete").click();
+  await confirmDelete(page, "It is not saved");
+  await button(page, "Done").click();
+  await expect.poll(() => camera.count("camera.delete")).toBeGreaterThan(0);
+
+  camera.dropLinks("wifi");
+
+  await expect(page.getByText("1 file not deleted")).toBeVisible();
 });
 
 test("a viewer saves files but is offered no way to delete them", async ({

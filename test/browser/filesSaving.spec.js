@@ -65,8 +65,11 @@ test("the queue follows the user about, pauses, outlives the app and reports a b
   await expect.poll(isAwake).toBe(true);
   await button(page, "Pause saving").click();
   await expect.poll(isAwake).toBe(false);
+  const requestCount = camera.count("file");
   await button(page, "Resume saving").click();
   await expect.poll(isAwake).toBe(true);
+  // The next request follows the write of the resumed state, which a reload would abort.
+  await expect.poll(() => camera.count("file")).toBeGreaterThan(requestCount);
 
   await page.reload();
   await expect(page.getByText(/^\d files waiting/)).toBeVisible();
@@ -78,6 +81,26 @@ test("the queue follows the user about, pauses, outlives the app and reports a b
   await expectAccessible(page);
   const readable = camera.card.files.filter((file) => !file.unreadable);
   await expectGalleryToHold(stack, camera, readable);
+});
+
+test("under Not saved, a tile that has just been saved opens its own file", async ({
+  stack,
+  openPhone,
+}) => {
+  const { page, camera } = await browseCard(
+    { stack, openPhone },
+    { card: { drawn: false, files: [{ size: 50e6 }, { size: 1000 }] } },
+  );
+  await page.getByRole("radio", { name: "Not saved" }).click();
+  camera.tune({ bytesPerSecond: 200_000 });
+  await saveNew(page);
+  await expect(tiles(page).first()).toHaveAccessibleName(/, Saved$/);
+
+  await tiles(page).first().click();
+
+  await expect(
+    page.getByRole("heading", { name: "IMG_0002.JPG" }),
+  ).toBeVisible();
 });
 
 test("with the gallery denied, files are kept in the app to be seen, shared, deleted and moved", async ({

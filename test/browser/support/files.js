@@ -5,6 +5,7 @@ import { expect } from "@playwright/test";
 import { button } from "./controls.js";
 import { connectCamera, ownerWithCamera } from "./dashboard.js";
 
+const STATUS_POLL_MS = 4000;
 const TILE_NAME = /^(Photo|Video|Visit of \d+ files), \d\d:\d\d/;
 
 export const tiles = (page) => page.getByRole("button", { name: TILE_NAME });
@@ -30,6 +31,20 @@ export async function browseCard(
   await openFiles(phone.page);
   return { ...owner, ...phone };
 }
+
+/** Like `browseCard`, with Playwright's clock installed before the link starts its timers. */
+export function browseCardWithClock({ stack, openPhone }, cameraOptions) {
+  async function openPhoneWithClock(options) {
+    const phone = await openPhone(options);
+    await phone.page.clock.install();
+    return phone;
+  }
+  return browseCard({ stack, openPhone: openPhoneWithClock }, cameraOptions);
+}
+
+/** Skips the wait for the link's next status poll. Needs `browseCardWithClock`. */
+export const advanceToStatusPoll = (page) =>
+  page.clock.fastForward(STATUS_POLL_MS);
 
 export async function selectTiles(page, ...positions) {
   await button(page, "Select").click();

@@ -49,7 +49,7 @@ const MESSAGES = {
   lockedOut: "Too many wrong codes.",
   serialTaken: SERIAL_TAKEN_MESSAGE,
   alreadyClaimed:
-    "Another phone paired this camera and has not synced yet. Take that phone online, or press the camera's reset button and pair it here.",
+    "Another phone began pairing this camera and has not synced it. Finish adding it there and take that phone online. Or press the camera's reset button, which keeps its files, and tap Retry.",
   ownerUnknown:
     "This camera has been paired before. Go online so that Gloaming can check whose it is.",
 

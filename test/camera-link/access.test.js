@@ -78,6 +78,20 @@ test("a claim that the server does not know takes the reset button", async (t) =
   assert.equal((await newcomer.pair()).state, "done");
 });
 
+test("an unsaved claim tells a second phone to finish on the first", async (t) => {
+  const { camera, arrive } = newCamera(t);
+  const first = await arrive();
+  const second = await arrive(first.account);
+  camera.addFault({ on: "camera._claim", kind: "loseReply" });
+  await first.pair();
+
+  assert.match((await second.pair()).error.message, /Finish adding it there/);
+
+  const { cameraId } = await first.pair();
+  await first.cloud.syncNow();
+  assert.equal((await second.pair()).cameraId, cameraId);
+});
+
 test("a camera removed from afar is released to its next owner", async (t) => {
   const { camera, cameraId, owner, arrive } = await ownedCamera(t);
   await owner.link.removeCamera(cameraId);

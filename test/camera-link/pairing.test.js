@@ -5,6 +5,7 @@ import { LOCAL_NETWORK } from "../../dev/camera/index.js";
 import {
   besideCamera,
   expectNothingLeft,
+  HOTSPOT,
   networkDetails,
   pairingUser,
 } from "./scenes.js";
@@ -200,6 +201,51 @@ test("stopping before the camera is saved leaves it free for any phone", async (
 
   assert.equal(scene.camera.describe().claimed, false);
   await expectNothingLeft(scene);
+});
+
+test("stopping while the claim's reply is pending clears the claim", async (t) => {
+  const { user, camera, time } = await pairingScene(t, { profile: "field" });
+  await reachCode(user);
+  await user.enterCode();
+  user.pairing.submitWifi(HOTSPOT);
+  await time.until(() => camera.describe().claimed);
+
+  assert.deepEqual(await time.settle(user.pairing.close()), []);
+  assert.equal(camera.describe().claimed, false);
+});
+
+/** Leaves the session in `failed`, with the camera claimed and not saved. */
+async function failAfterClaim({ user, camera }) {
+  await reachCode(user);
+  await user.enterCode();
+  camera.addFault({ on: "camera._claim", kind: "loseReply" });
+  assert.equal((await user.chooseWifi()).state, "failed");
+  assert.equal(camera.describe().claimed, true);
+}
+
+test("stopping after the code clears the claim of an earlier attempt", async (t) => {
+  const { user, camera, time } = await pairingScene(t);
+  await failAfterClaim({ user, camera });
+  await reachCode(user);
+  await user.enterCode();
+
+  assert.deepEqual(await time.settle(user.pairing.close()), []);
+  assert.equal(camera.describe().claimed, false);
+});
+
+test("stopping reports a claim that it cannot clear, also after Retry", async (t) => {
+  const { user, camera, time } = await pairingScene(t);
+  await failAfterClaim({ user, camera });
+  await user.search();
+
+  assert.deepEqual(await time.settle(user.pairing.close()), [camera.name]);
+});
+
+test("a completed pairing reports no unsaved claim", async (t) => {
+  const { user, time } = await pairingScene(t);
+  await user.pair();
+
+  assert.deepEqual(await time.settle(user.pairing.close()), []);
 });
 
 test("stopping never clears a claim that is saved, or being saved", async (t) => {

@@ -3,7 +3,7 @@ import { controlOver } from "../osc/control.js";
 import { tryFor } from "../promises.js";
 
 const STEP_LIMIT_MS = 10_000;
-const UNCLAIM_LIMIT_MS = 3000;
+const UNCLAIM_LIMIT_MS = 8000;
 
 /**
  * Timed steps with a camera that is being paired. If the link drops while the
@@ -33,11 +33,19 @@ export function createConversation({ radio, timeStep, signal }, sighting) {
     );
   }
 
-  /** Works after the attempt has ended, but only over a link that is still open. */
-  const tryToUnclaim = (pass) =>
-    tryFor(UNCLAIM_LIMIT_MS, (deadline) =>
-      controlOver(channel, pass).unclaim({ signal: deadline.signal }),
-    );
+  /**
+   * Resolves with true if the claim was cleared. Runs after `signal` has aborted, so it
+   * needs an open channel. Without `pass`, it repeats the idempotent claim to get one.
+   */
+  const tryToUnclaim = (pass, claimParameters) =>
+    tryFor(UNCLAIM_LIMIT_MS, async (deadline) => {
+      const options = { signal: deadline.signal };
+      const ownerPass =
+        pass ??
+        (await controlOver(channel).claim(claimParameters, options)).pass;
+      await controlOver(channel, ownerPass).unclaim(options);
+      return true;
+    });
 
   function close() {
     if (channel?.isOpen()) radio.remember(sighting);

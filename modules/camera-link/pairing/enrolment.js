@@ -5,7 +5,7 @@ import { findBySerial, planClaim } from "./ownership.js";
 
 /** Takes one chosen camera into the account. Its steps run in the order listed. */
 export function createEnrolment(parts, sighting) {
-  const { platform, cloud, lockouts, signal } = parts;
+  const { platform, cloud, lockouts, unsavedClaims, signal } = parts;
   const { serial } = sighting;
   const conversation = createConversation(parts, sighting);
   const newId = platform.crypto.randomUUID();
@@ -28,6 +28,21 @@ export function createEnrolment(parts, sighting) {
     return memberships.find(isOwners)?.id ?? id;
   }
 
+  /** `claimKey` is set while the camera may hold a claim that has no record yet. */
+  function setClaimKey(claimKey) {
+    learned.claimKey = claimKey;
+    if (claimKey) unsavedClaims.set(serial, sighting.name);
+    else unsavedClaims.delete(serial);
+  }
+
+  const getClaimParameters = () => ({
+    code: learned.code,
+    claimKey: learned.claimKey,
+    release: learned.release,
+    membershipId: membershipId(),
+    deviceId: cloud.deviceId,
+  });
+
   async function connect() {
     learned.info = await conversation.open();
     return learned.info;
@@ -40,12 +55,8 @@ export function createEnrolment(parts, sighting) {
       ask("checkCode", { code, claimKey }),
     );
     const plan = await planClaim(parts, { serial, ...claimed });
-    Object.assign(learned, {
-      code,
-      pass: plan.pass,
-      release: plan.release,
-      claimKey: plan.action === "resume" ? claimKey : null,
-    });
+    Object.assign(learned, { code, pass: plan.pass, release: plan.release });
+    setClaimKey(plan.action === "resume" ? claimKey : null);
     return findBySerial(cloud, serial);
   }
 
@@ -57,13 +68,9 @@ export function createEnrolment(parts, sighting) {
   }
 
   async function claim() {
-    const { claimNumber, secret, pass } = await ask("claim", {
-      code: learned.code,
-      claimKey: learned.claimKey ?? (await newClaimKey()),
-      release: learned.release,
-      membershipId: membershipId(),
-      deviceId: cloud.deviceId,
-    });
+    if (!learned.claimKey) setClaimKey(await newClaimKey());
+    const parameters = getClaimParameters();
+    const { claimNumber, secret, pass } = await ask("claim", parameters);
     learned.pass = pass;
     learned.claim = { claimNumber, claimSecret: secret, pass };
   }
@@ -98,14 +105,19 @@ export function createEnrolment(parts, sighting) {
     } else {
       await cloud.updateCamera(id, fields);
     }
+    setClaimKey(null);
     await cloud.reportStatus(id, { status: toRecordStatus(status) });
     return id;
   }
 
-  /** A claim that no account will ever hear of would shut out every other phone. */
+  /** Rolls back an unsaved claim, which would block pairing from every other phone. */
   async function abandon() {
-    if (learned.claim && !hasBegunSaving) {
-      await conversation.tryToUnclaim(learned.pass);
+    if (learned.claimKey && !hasBegunSaving) {
+      const isCleared = await conversation.tryToUnclaim(
+        learned.pass,
+        getClaimParameters(),
+      );
+      if (isCleared) setClaimKey(null);
     }
     conversation.close();
   }

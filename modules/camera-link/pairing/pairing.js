@@ -32,17 +32,28 @@ export function createPairing(parts) {
   }));
   // Shared, so that an attempt's first step waits for the last one's clean-up.
   const inTurn = pLimit(1);
+  // Camera names by serial. Shared, because a claim outlives the attempt that made it.
+  const unsavedClaims = new Map();
   let attempt = null;
 
-  /** Also Retry: only the count of failures outlives an attempt. */
+  /** Also Retry: resets the session, except for its failure count. */
   function start() {
     attempt?.end();
-    attempt = createAttempt(parts, { store, inTurn, retry: start });
+    attempt = createAttempt(
+      { ...parts, unsavedClaims },
+      { store, inTurn, retry: start },
+    );
     store.setState((session) => ({
       ...FRESH_ATTEMPT,
       attempt: session.attempt + 1,
     }));
     return attempt.search();
+  }
+
+  /** Resolves with the names of cameras whose unsaved claim could not be cleared. */
+  async function close() {
+    await attempt?.abandon();
+    return [...unsavedClaims.values()];
   }
 
   return {
@@ -52,6 +63,6 @@ export function createPairing(parts) {
     submitCode: (code) => attempt.submitCode(code),
     submitWifi: (details) => attempt.submitWifi(details),
     finish: (details) => attempt.finish(details),
-    close: async () => attempt?.abandon(),
+    close,
   };
 }

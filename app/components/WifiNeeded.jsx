@@ -1,6 +1,7 @@
 import { ScrollView, View } from "react-native";
 import useCameraLink from "../hooks/useCameraLink";
 import useIsPastDoubleTap from "../hooks/useIsPastDoubleTap";
+import useKeepAwake from "../hooks/useKeepAwake";
 import usePlatform from "../hooks/usePlatform";
 import { describeWifiNeed } from "../utils/linkWords";
 import Button from "./Button";
@@ -73,9 +74,11 @@ function Actions({ link, isUnderWay, compact }) {
 /** Says that WiFi is needed and sees the user through getting it. Nothing once it is up. */
 export default function WifiNeeded({ cameraId, purpose, compact }) {
   const link = useCameraLink(cameraId);
+  const { isUnderWay, ...words } = describeWifiNeed(link, purpose);
+  // A hotspot's start-up can outlast the screen timeout, and a locked phone suspends the join.
+  useKeepAwake(isUnderWay);
   if (link.wifi === "connected") return null;
 
-  const { isUnderWay, ...words } = describeWifiNeed(link, purpose);
   const busy = isUnderWay && !link.hotspot;
   const actions = (
     <Actions link={link} isUnderWay={isUnderWay} compact={compact} />

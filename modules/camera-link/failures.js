@@ -26,6 +26,8 @@ const MESSAGES = {
     "The camera is busy sending a file. Pause saving, or move closer with Bluetooth on, and try again.",
   wifiDidNotStart:
     "The camera's WiFi did not start. Check its batteries and try again.",
+  hotspotClosed:
+    "The camera's WiFi went back to sleep. Try again, and keep Gloaming open while it wakes.",
   hotspotUnreachable:
     "The camera does not answer on its WiFi. If your phone asks whether Gloaming may use the local network, allow it.",
   networkUnreachable:

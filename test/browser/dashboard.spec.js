@@ -78,7 +78,7 @@ test("a hotspot that the phone will not join is joined by hand", async ({
   stack,
   openPhone,
 }) => {
-  const { page, camera, set } = await openDashboard({ stack, openPhone });
+  const { page, camera, set, id } = await openDashboard({ stack, openPhone });
   await set({ wifiJoin: "declined" });
   await connect(page);
   await button(page, "Live view").click();
@@ -87,6 +87,7 @@ test("a hotspot that the phone will not join is joined by hand", async ({
   await expect(page.getByText("Join the camera's WiFi")).toBeVisible();
   const { ssid, password } = camera.describe().wifi;
   await expect(page.getByText(password)).toBeVisible();
+  await expect.poll(() => stack.phones.get(id).awake).toBe(true);
   await expectAccessible(page);
   await set({ joinByHand: { ssid, password } });
   await expectVideoPlaying(page);

@@ -24,6 +24,16 @@ test("a slow hotspot comes up in visible steps while Bluetooth stays usable", as
   assert.deepEqual([...phases], ["waking", "joining", "checking", "connected"]);
 });
 
+test("a hotspot that closes before the join asks to keep the app open", async (t) => {
+  const { link, time, camera } = await connectedScene(t, { profile: "field" });
+  const connecting = link.needWifi();
+  await time.until(() => camera.describe().wifi.phase === "starting");
+
+  camera.closeHotspot();
+
+  await assert.rejects(time.settle(connecting), /keep Gloaming open/);
+});
+
 test("the hotspot is kept open, then put to sleep and left", async (t) => {
   const { link, time, camera, cloud, phone, state } = await connectedScene(t);
   const pauses = t.mock.method(cloud, "setPaused").mock;

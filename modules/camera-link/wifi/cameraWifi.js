@@ -20,6 +20,8 @@ async function followWifi(control, firstReport, signal) {
 export async function awaitWifi(control, firstReport, signal) {
   const report = await followWifi(control, firstReport, signal);
   if (report.phase === "ready") return report;
+  // The hotspot closes if the app is suspended and sends no keep-alive.
+  if (report.phase === "off") throw failure("hotspotClosed");
   throw failure(report.error ? "offItsNetwork" : "wifiDidNotStart");
 }
 

@@ -14,7 +14,6 @@ const refusalBody = z.object({
     message: z.string().min(1).max(300).catch("The camera refused."),
     _triesLeft: count.optional(),
     _retryAfterSeconds: z.number().min(0).max(3600).optional(),
-    _settingsVersion: count.optional(),
   }),
 });
 
@@ -103,7 +102,6 @@ export function refusal(status, body) {
     message: error.message,
     triesLeft: error._triesLeft,
     retryAfterSeconds: error._retryAfterSeconds,
-    settingsVersion: error._settingsVersion,
   });
 }
 

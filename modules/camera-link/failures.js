@@ -4,7 +4,7 @@ import { Failure } from "../transport/index.js";
 const MESSAGES = {
   // The phone's radios
   bluetoothDenied:
-    "Gloaming uses Bluetooth to find your camera and talk to it. Allow it in your phone's settings.",
+    "Gloaming uses Bluetooth to find your camera and talk to it. Allow it in your phone's settings, where it may be called Nearby devices or Location.",
   bluetoothOff: "Bluetooth is off. Switch it on to reach your camera.",
   bluetoothUnsupported: "This phone has no Bluetooth that the camera can use.",
   bluetoothFailed: "Bluetooth did not get through. Move closer and try again.",

@@ -22,7 +22,7 @@ export default function ViewfinderTop({ name, picture, inOneLine }) {
           <Text
             role="heading"
             variant="heading"
-            numberOfLines={2}
+            numberOfLines={inOneLine ? 1 : 2}
             style={styles.centred}
           >
             {name}

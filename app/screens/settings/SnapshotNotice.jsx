@@ -12,7 +12,7 @@ export default function SnapshotNotice({ cameraId, link }) {
     <Notice
       tone="secondary"
       icon="time-outline"
-      message={`Not connected. Last read from the camera ${age}.`}
+      message={`Not connected. These settings were last updated ${age}.`}
       actionLabel={link.connecting ? "Connecting…" : "Connect"}
       onAction={link.connect}
     />

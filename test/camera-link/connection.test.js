@@ -22,6 +22,17 @@ test("status, photos and recording work over Bluetooth alone", async (t) => {
   assert.deepEqual([state().status.fileCount, state().wifi], [2, "off"]);
 });
 
+test("a photo is confirmed before the status refresh that follows it", async (t) => {
+  const { link, time, camera, state } = await connectedScene(t);
+  camera.addFault({ on: "state", kind: "late", delayMs: 1000 });
+
+  await time.settle(link.takePhoto());
+  assert.equal(state().status.fileCount, 0);
+
+  await time.pass(1000);
+  assert.equal(state().status.fileCount, 1);
+});
+
 test("a recording's start is told on the phone's clock", async (t) => {
   const { link, time, camera, state } = await connectedScene(t);
   camera.resetClock();

@@ -10,7 +10,7 @@ export function createActions(session) {
   const { control, signal } = session;
 
   // A refusal is often news as well, such as a card that has filled up.
-  async function withFreshStatus(work) {
+  async function withFreshStatus(work, { awaitsStatus = true } = {}) {
     const refresh = () => session.refreshStatus().catch(ignore);
     try {
       await work();
@@ -18,11 +18,12 @@ export function createActions(session) {
       if (!isLinkFault(error)) await refresh();
       throw error;
     }
-    await refresh();
+    const refreshed = refresh();
+    if (awaitsStatus) await refreshed;
   }
 
-  const capture = (command) =>
-    shared(() => withFreshStatus(() => command({ signal })));
+  const capture = (command, options) =>
+    shared(() => withFreshStatus(() => command({ signal }), options));
 
   async function changeWifi(details) {
     await session.needBluetooth();
@@ -43,7 +44,8 @@ export function createActions(session) {
   }
 
   return {
-    takePhoto: capture(control.takePhoto),
+    // Only the record button depends on the new status.
+    takePhoto: capture(control.takePhoto, { awaitsStatus: false }),
     startRecording: capture(control.startRecording),
     stopRecording: capture(control.stopRecording),
     changeWifi,

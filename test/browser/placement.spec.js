@@ -11,6 +11,7 @@ import { openCameraScreen } from "./support/dashboard.js";
 import { expect, expectAccessible, test } from "./support/fixtures.js";
 
 const GPS = { lat: 52.09412, lng: 5.83127, accuracyM: 12 };
+const LANDSCAPE_VIEWPORT = { width: 844, height: 390 };
 
 const codeOf = (page, { lat, lng }) =>
   page.getByRole("heading", { name: threeWordsFor(lat, lng) });
@@ -85,12 +86,14 @@ test("a dragged pin stays put, and is not lost without a question", async ({
   const { page, set } = await openPhone({
     account: owner,
     conditions: { gps: GPS },
+    viewport: LANDSCAPE_VIEWPORT,
   });
 
   await startPlacement(page);
+  await expect(shown(page, "Within 12 m")).toBeInViewport();
   await map(page)
     .getByTestId("map-pin")
-    .dragTo(map(page), { targetPosition: { x: 300, y: 40 } });
+    .dragTo(map(page), { targetPosition: { x: 450, y: 40 } });
   await set({ gps: { ...GPS, accuracyM: 3 } });
   await button(page, "Back").click();
   await answer(page, "Keep editing");

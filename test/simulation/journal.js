@@ -1,3 +1,5 @@
+import { convertColumnsToRows } from "@gloaming/modules/rules";
+
 /** What happened in one run, as seen from outside both the phones and the servers. */
 export function createJournal() {
   const journal = {
@@ -15,9 +17,10 @@ export function createJournal() {
     noteOffer: (userId, cameraId) =>
       journal.offeredTo.add(`${userId} ${cameraId}`),
 
-    notePage(userId, { changes }) {
-      const { user, device, site, ...ofCameras } = changes;
-      for (const row of Object.values(ofCameras).flat()) {
+    recordPage(userId, { changes }) {
+      const { user, device, site, ...cameraChanges } = changes;
+      const rows = Object.values(cameraChanges).flatMap(convertColumnsToRows);
+      for (const row of rows) {
         journal.sentTo.add(`${userId} ${row.cameraId ?? row.id}`);
       }
     },

@@ -35,7 +35,7 @@ export function createNetwork({ cluster, chance, journal, userId }) {
     const text = await response.text();
     if (response.ok && url.includes("/sync")) {
       const reply = JSON.parse(text);
-      journal.notePage(userId, reply.page ?? reply);
+      journal.recordPage(userId, reply.page ?? reply);
       if (isPush) {
         journal.noteResults(userId, editsIn(options), reply.results);
       }

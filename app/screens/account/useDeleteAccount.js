@@ -6,16 +6,13 @@ const QUESTION = {
   message: [
     "Your cameras, sites, placements and mount photos are erased, and everyone you shared those cameras with loses them.",
     "You leave other people's cameras. Placements that you made on them stay, without your name.",
-    "Files kept in the app are erased too; your gallery and SD cards are not touched. This cannot be undone.",
+    "Files kept in the app are erased too, on all your phones. Your gallery and SD cards are not touched. This cannot be undone.",
   ].join("\n\n"),
   confirmLabel: "Delete account",
 };
 
 export default function useDeleteAccount() {
-  const { cloud, mountPhotos, sdCard } = useServices();
+  const { cloud } = useServices();
 
-  return useConfirmedAction(QUESTION, async () => {
-    await cloud.deleteAccount();
-    await Promise.all([mountPhotos.erase(), sdCard.erase()]);
-  });
+  return useConfirmedAction(QUESTION, cloud.deleteAccount);
 }

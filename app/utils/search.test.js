@@ -17,3 +17,12 @@ test.each([
 ])("a search for %j finds %j", (search, names) => {
   expect(searchIn(records, search).map(({ name }) => name)).toEqual(names);
 });
+
+test.each(["badger's", "badger’s", "badgers"])(
+  "a search for %j matches a name with a typographic apostrophe",
+  (search) => {
+    const camera = { name: "Badger’s sett" };
+
+    expect(searchIn([camera], search)).toEqual([camera]);
+  },
+);

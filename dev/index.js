@@ -2,7 +2,8 @@ import { registerRootComponent } from "expo";
 import App from "../app/App";
 import Desk from "./desk/Desk";
 import { connectPhone } from "./desk/connectPhone.js";
-import { obeyScrollLocks } from "./desk/obeyScrollLocks.js";
+import { enforceScrollLocks } from "./desk/enforceScrollLocks.js";
+import { keepPointerCapture } from "./desk/keepPointerCapture.js";
 import { browserStandIns } from "./stand-ins/browser.js";
 
 const DESK_MIN_WIDTH = 1000;
@@ -19,7 +20,8 @@ const phoneId =
 sessionStorage.setItem("phone", phoneId);
 
 async function showPhone() {
-  obeyScrollLocks();
+  keepPointerCapture();
+  enforceScrollLocks();
   const platform = browserStandIns(await connectPhone(workbenchUrl, phoneId));
   registerRootComponent(() => <App platform={platform} />);
 }

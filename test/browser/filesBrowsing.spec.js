@@ -184,16 +184,19 @@ test("a drag to the edge scrolls on, and stops selecting when it is let go", asy
     { card: LONG_CARD },
   );
   await expect(page.getByText(/^2,500 files · /)).toBeVisible();
-  const [x, y] = await centreOf(tiles(page).first());
+  const pressedTile = await tiles(page).first().elementHandle();
+  const [x, y] = await centreOf(pressedTile);
   const summary = page.getByText(/\d selected/);
 
   await page.mouse.move(x, y);
   await page.mouse.down();
   await expect(summary).toBeVisible();
-  // Chromium drops pointer capture when the pressed tile is recycled, so the pointer stays in the grid.
   const grid = await page.getByTestId("file-grid").boundingBox();
-  await page.mouse.move(x, grid.y + grid.height - 2, { steps: 4 });
+  const gridBottom = grid.y + grid.height;
+  await page.mouse.move(x, gridBottom - 2, { steps: 4 });
   await expect(page.getByTestId("pinned-day")).toBeVisible();
+  await pressedTile.waitForElementState("hidden");
+  await page.mouse.move(x, gridBottom + 20);
   await page.mouse.up();
   const summaryAtRelease = await summary.textContent();
 

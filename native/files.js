@@ -66,9 +66,6 @@ export default {
   copy: async (from, to) =>
     fileAt(from).copy(destination(to), { overwrite: true }),
 
-  importFrom: async (uri, path) =>
-    new File(uri).copy(destination(path), { overwrite: true }),
-
   async download(url, path, { headers, signal, onProgress }) {
     await File.downloadFileAsync(url, destination(path), {
       headers,

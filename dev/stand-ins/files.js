@@ -22,11 +22,6 @@ export default function createFiles(phone, disk) {
     return decodeText(await disk.readBytes(path));
   }
 
-  async function importFrom(uri, path) {
-    const response = await fetch(uri);
-    await write(path, new Uint8Array(await response.arrayBuffer()));
-  }
-
   // As on Android, a failure hides the status and leaves a partial file behind.
   async function download(url, path, { headers, signal, onProgress }) {
     const get = phone.air?.fetch ?? fetch;
@@ -48,7 +43,6 @@ export default function createFiles(phone, disk) {
     append,
     write,
     readText,
-    importFrom,
     download,
     freeBytes,
     copy: async (from, to) => write(to, await disk.readBytes(from)),

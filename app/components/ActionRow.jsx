@@ -4,7 +4,12 @@ import FieldError from "./FieldError";
 import Row from "./Row";
 
 /** A Row with a button that runs a useAction, whose failure shows below it. */
-export default function ActionRow({ action, actionLabel, ...row }) {
+export default function ActionRow({
+  action,
+  actionLabel,
+  isActionDisabled,
+  ...row
+}) {
   return (
     <>
       <Row
@@ -16,6 +21,7 @@ export default function ActionRow({ action, actionLabel, ...row }) {
             label={actionLabel}
             aria-label={`${actionLabel} ${row.label}`}
             busy={action.busy}
+            disabled={isActionDisabled}
             onPress={action.run}
             style={styles.button}
           />

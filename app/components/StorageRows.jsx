@@ -4,7 +4,7 @@ import useAction from "../hooks/useAction";
 import useServices from "../hooks/useServices";
 import { describeAmount } from "../utils/fileWords";
 import { formatBytes } from "../utils/format";
-import Button from "./Button";
+import ActionRow from "./ActionRow";
 import Row from "./Row";
 
 /** What the app keeps of the cameras' files on this phone. */
@@ -14,7 +14,7 @@ export default function StorageRows() {
   const keptCount = useStore(saved.store, (state) => state.kept.length);
   const keptBytes = useStore(saved.store, (state) => state.keptBytes);
   const cacheBytes = useStore(pictures.store, (state) => state.cacheBytes);
-  const clearing = useAction(() => pictures.clear());
+  const clearCache = useAction(() => pictures.clear());
 
   return (
     <>
@@ -24,24 +24,13 @@ export default function StorageRows() {
         detail={keptCount ? describeAmount(keptCount, keptBytes) : "None"}
         onPress={() => navigation.navigate("SavedFiles")}
       />
-      <Row
+      <ActionRow
         icon="images-outline"
         label="Cached pictures"
-        detail={
-          clearing.error?.message ??
-          `${formatBytes(cacheBytes)}. Clearing never removes a saved file.`
-        }
-        right={
-          <Button
-            compact
-            variant="plain"
-            label="Clear"
-            aria-label="Clear cached pictures"
-            busy={clearing.busy}
-            disabled={cacheBytes === 0}
-            onPress={clearing.run}
-          />
-        }
+        detail={`${formatBytes(cacheBytes)}. Clearing never removes a saved file.`}
+        actionLabel="Clear"
+        action={clearCache}
+        isActionDisabled={cacheBytes === 0}
       />
     </>
   );

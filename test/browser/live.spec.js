@@ -80,6 +80,8 @@ test("the picture pinches, drags and resets, for a viewer too, who cannot captur
 
   await pinch(page, frame);
   await expect.poll(async () => (await zoom()).scale).toBeGreaterThan(1.5);
+  // Set when the pan handler is enabled, one frame after the pinch ends.
+  await expect(frame).toHaveCSS("touch-action", "none");
   const pinched = await zoom();
   await dragRight(page, frame);
   await expect

@@ -92,9 +92,11 @@ export const wifiSsidSchema = storableText()
   .min(1, "Enter the network's name.")
   .max(LIMITS.wifiSsid, tooLong(LIMITS.wifiSsid));
 
+/** The empty string means an open network. */
 export const wifiPasswordSchema = storableText()
   .min(
     LIMITS.wifiPasswordMin,
     `A WiFi password has at least ${LIMITS.wifiPasswordMin} characters.`,
   )
-  .max(LIMITS.wifiPasswordMax, tooLong(LIMITS.wifiPasswordMax));
+  .max(LIMITS.wifiPasswordMax, tooLong(LIMITS.wifiPasswordMax))
+  .or(z.literal(""));

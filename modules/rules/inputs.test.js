@@ -8,6 +8,7 @@ import {
   siteNameSchema,
   sixDigitCodeSchema,
   timeSchema,
+  wifiPasswordSchema,
 } from "./inputs.js";
 
 const faultIn = (schema, input) =>
@@ -72,4 +73,15 @@ test("a name may hold an emoji, but not half of one, a control code or nothing",
   assert.match(faultIn(cameraNameSchema, "Sett \ud83e"), /can't be saved/);
   assert.match(faultIn(cameraNameSchema, "Se\u0000tt"), /can't be saved/);
   assert.equal(faultIn(cameraNameSchema, "   "), "Give the camera a name.");
+});
+
+test("an empty WiFi password is accepted, for an open network", () => {
+  assert.equal(wifiPasswordSchema.parse(""), "");
+});
+
+test("a WiFi password below the minimum length is rejected", () => {
+  assert.equal(
+    faultIn(wifiPasswordSchema, "1234567"),
+    "A WiFi password has at least 8 characters.",
+  );
 });

@@ -252,6 +252,8 @@ test("the detail zooms a photo, swipes on, and plays and seeks a video", async (
   await expect.poll(scale).toBeGreaterThan(1.2);
   await pager.dblclick();
   await expect.poll(scale).toBe(1);
+  // Set when the swipe handler is enabled again.
+  await expect(pager).toHaveCSS("touch-action", "none");
 
   const [x, y] = await centreOf(pager);
   await page.mouse.move(x + 120, y);

@@ -4,7 +4,7 @@ import Logo from "../../components/Logo";
 import Notice from "../../components/Notice";
 import Screen from "../../components/Screen";
 import Text from "../../components/Text";
-import useHasRoom from "../pairing/useHasRoom";
+import useHasVerticalSpace from "../../hooks/useHasVerticalSpace";
 import CodeForm from "./CodeForm";
 import EmailForm from "./EmailForm";
 import PasswordForm from "./PasswordForm";
@@ -24,12 +24,12 @@ export default function SignInScreen({ accounts, expiredEmail }) {
     email: expiredEmail ?? "",
   });
   const { title, Form } = STEPS[step];
-  const hasRoom = useHasRoom();
+  const hasVerticalSpace = useHasVerticalSpace();
 
   return (
     <Screen>
       <View style={styles.brand}>
-        {hasRoom && (
+        {hasVerticalSpace && (
           <View style={styles.logo}>
             <Logo size={84} />
           </View>

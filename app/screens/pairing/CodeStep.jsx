@@ -3,13 +3,13 @@ import Button from "../../components/Button";
 import CodeField from "../../components/CodeField";
 import FormField from "../../components/FormField";
 import Text from "../../components/Text";
+import useHasVerticalSpace from "../../hooks/useHasVerticalSpace";
 import useSchemaForm from "../../hooks/useSchemaForm";
 import { countOf } from "../../utils/format";
 import { warn } from "../../utils/haptics";
 import ChooseAnother from "./ChooseAnother";
 import styles from "./CodeStep.styles";
 import StepScreen from "./StepScreen";
-import useHasRoom from "./useHasRoom";
 import useSecondsLeft from "./useSecondsLeft";
 
 function describeWrongCode({ message, triesLeft }) {
@@ -21,7 +21,7 @@ export default function CodeStep({ pairing, session }) {
   const form = useSchemaForm(codeForm, { code: "" });
   const secondsBlocked = useSecondsLeft(session.blockedUntil);
   const isBlocked = secondsBlocked > 0;
-  const hasRoom = useHasRoom();
+  const hasVerticalSpace = useHasVerticalSpace();
 
   const pair = form.handleSubmit(async ({ code }) => {
     try {
@@ -50,7 +50,7 @@ export default function CodeStep({ pairing, session }) {
             disabled={isBlocked}
             onPress={pair}
           />
-          {hasRoom && <ChooseAnother pairing={pairing} />}
+          {hasVerticalSpace && <ChooseAnother pairing={pairing} />}
         </>
       }
     >
@@ -68,7 +68,7 @@ export default function CodeStep({ pairing, session }) {
           Too many wrong codes. Try again in {secondsBlocked} s.
         </Text>
       )}
-      {!hasRoom && <ChooseAnother pairing={pairing} />}
+      {!hasVerticalSpace && <ChooseAnother pairing={pairing} />}
     </StepScreen>
   );
 }

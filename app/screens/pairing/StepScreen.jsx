@@ -1,8 +1,8 @@
 import { View } from "react-native";
 import EmptyState from "../../components/EmptyState";
 import Screen from "../../components/Screen";
+import useHasVerticalSpace from "../../hooks/useHasVerticalSpace";
 import styles from "./StepScreen.styles";
-import useHasRoom from "./useHasRoom";
 
 const STEPS = [1, 2, 3, 4];
 
@@ -16,7 +16,7 @@ export default function StepScreen({
   footer,
   children,
 }) {
-  const hasRoom = useHasRoom();
+  const hasVerticalSpace = useHasVerticalSpace();
 
   return (
     <Screen title="Add camera" footer={footer}>
@@ -37,11 +37,11 @@ export default function StepScreen({
         ))}
       </View>
       <EmptyState
-        icon={hasRoom ? icon : null}
+        icon={hasVerticalSpace ? icon : null}
         busy={busy}
         title={title}
         message={message}
-        style={[styles.heading, !hasRoom && styles.tight]}
+        style={[styles.heading, !hasVerticalSpace && styles.tight]}
       />
       {children}
     </Screen>

@@ -1,6 +1,6 @@
 import { useSyncExternalStore } from "react";
 import { Keyboard, useWindowDimensions } from "react-native";
-import { ROOMY_HEIGHT } from "../../components/Emblem";
+import { ROOMY_HEIGHT } from "../components/Emblem";
 
 function subscribe(onChange) {
   const listeners = ["keyboardDidShow", "keyboardDidHide"].map((event) =>
@@ -10,7 +10,7 @@ function subscribe(onChange) {
 }
 
 /** Whether decoration fits above a form without pushing its fields out of sight. */
-export default function useHasRoom() {
+export default function useHasVerticalSpace() {
   const isTyping = useSyncExternalStore(subscribe, () => Keyboard.isVisible());
   return useWindowDimensions().height >= ROOMY_HEIGHT && !isTyping;
 }

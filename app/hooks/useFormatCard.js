@@ -1,4 +1,4 @@
-import { useNavigation } from "@react-navigation/native";
+import { useEffect, useRef } from "react";
 import { describeLoss } from "../utils/fileWords";
 import useAction from "./useAction";
 import useConfirm from "./useConfirm";
@@ -8,14 +8,18 @@ import useToast from "./useToast";
 /** Formats a camera's card, once the user has confirmed what will be lost. */
 export default function useFormatCard(cameraId) {
   const card = useServices().sdCard.card(cameraId);
-  const navigation = useNavigation();
   const confirm = useConfirm();
   const toast = useToast();
+  const controllerRef = useRef(null);
+
+  // Listing a large card takes long enough for the user to leave the screen.
+  useEffect(() => () => controllerRef.current?.abort(), []);
 
   return useAction(async () => {
-    const loss = await card.describeLoss();
-    // Listing a large card takes long enough for the user to have left the screen.
-    if (!navigation.isFocused()) return;
+    controllerRef.current = new AbortController();
+    const { signal } = controllerRef.current;
+    const loss = await card.describeLoss(null, signal);
+    if (signal.aborted) return;
     const isConfirmed = await confirm({
       title: "Format the SD card?",
       message: describeLoss(loss),

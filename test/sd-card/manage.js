@@ -1,4 +1,5 @@
 import assert from "node:assert/strict";
+import { sleep } from "@gloaming/modules/transport";
 import { CARD_CASES } from "../../dev/camera/index.js";
 import { assertAddsUp, idsOf, keptPathOf, pathsWith } from "./checks.js";
 import { fieldTest, plain } from "./field.js";
@@ -226,5 +227,43 @@ fieldTest(
 
     assert.equal(loss.isLowerBound, true);
     assert.deepEqual(field.camera.card.files, []);
+  },
+);
+
+fieldTest(
+  "opening a card while describeLoss lists it causes no error",
+  { profile: "field", card: plain({ files: 2000, fileBytes: 100 }) },
+  async (field) => {
+    const { files } = await field.look();
+    await field.save([files[0]]);
+    const errors = [];
+    field.card.store.subscribe(({ error }) => error && errors.push(error));
+    // The card's own listing waits for this thumbnail while describeLoss reads the last page.
+    field.camera.addFault({ on: "thumb", kind: "late", delayMs: 5000 });
+
+    const lossPromise = field.card.describeLoss();
+    await sleep(300);
+    field.card.open();
+    await field.sdCard.pictures.load(field.cameraId, files[1], "thumb", {});
+    await lossPromise;
+    await sleep(1000);
+
+    assert.deepEqual(errors, []);
+  },
+);
+
+fieldTest(
+  "describeLoss stops listing when its signal aborts",
+  { profile: "field", card: plain({ files: 2000, fileBytes: 100 }) },
+  async (field) => {
+    const { files } = await field.look();
+    await field.save([files[0]]);
+    const controller = new AbortController();
+
+    const lossPromise = field.card.describeLoss(null, controller.signal);
+    await sleep(1000);
+    controller.abort();
+
+    assert.equal((await lossPromise).isLowerBound, true);
   },
 );

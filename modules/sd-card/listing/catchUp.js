@@ -27,7 +27,10 @@ export async function catchUp(index, remote, options) {
     while (index.coverage().gaps.length > 0) {
       // Older pages can wait: the pictures on screen need every connection.
       await giveWay?.(signal);
-      await listPage(index.coverage().gaps[0], "bulk");
+      const [gap] = index.coverage().gaps;
+      // A concurrent listing of the same index can close the last gap during the wait.
+      if (!gap) return;
+      await listPage(gap, "bulk");
       if (card.newestFileId > index.coverage().topId) await listNewest();
     }
   }

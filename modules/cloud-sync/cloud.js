@@ -9,6 +9,7 @@ import { createExchange } from "./engine/exchange.js";
 import { createLifecycle } from "./engine/lifecycle.js";
 import { createLoop } from "./engine/loop.js";
 import { followPush } from "./engine/push.js";
+import { describeStorageFailure } from "./local/failure.js";
 import { createKeyring } from "./local/keyring.js";
 import { emptyRows } from "./local/replica.js";
 import { createVault } from "./local/vault.js";
@@ -50,7 +51,7 @@ export function createCloud({ platform, accounts, clock = () => Date.now() }) {
 
   function onUnauthorized(error) {
     if (error.code === "accountDeleted") {
-      // After a storage error the session stays stored, so the next start retries.
+      // After a storage error the session stays stored, so the next sync retries.
       accountDeletion.eraseLocalData().catch(() => {});
     } else {
       accounts.expire(session);
@@ -102,7 +103,7 @@ export function createCloud({ platform, accounts, clock = () => Date.now() }) {
 
     async deleteAccount() {
       await call("DELETE", "/account");
-      await accountDeletion.eraseLocalData();
+      await accountDeletion.eraseLocalData().catch(describeStorageFailure);
     },
   };
 }

@@ -127,6 +127,19 @@ test("deleting the account on another device calls the onAccountDeleted listener
   assert.equal(listener.mock.callCount(), 1);
 });
 
+test("a failed onAccountDeleted listener is retried by the next sync", async (t) => {
+  const { phone, client } = await phoneWithCamera(t);
+  const listener = t.mock.fn();
+  listener.mock.mockImplementationOnce(() => Promise.reject(new Error("EIO")));
+  phone.cloud.onAccountDeleted(listener);
+  await client.request("DELETE", "/account");
+
+  await phone.cloud.syncNow();
+  await signedOut(phone);
+
+  assert.equal(listener.mock.callCount(), 2);
+});
+
 test("a reinstall clears what the keychain kept", async (t) => {
   const { phone, keychain } = await phoneWithKeychain(t);
   await phone.close();

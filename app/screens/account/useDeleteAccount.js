@@ -6,7 +6,7 @@ const QUESTION = {
   message: [
     "Your cameras, sites, placements and mount photos are erased, and everyone you shared those cameras with loses them.",
     "You leave other people's cameras. Placements that you made on them stay, without your name.",
-    "Files kept in the app are erased too, on all your phones. Your gallery and SD cards are not touched. This cannot be undone.",
+    "Files kept in the app are erased too, on every phone that is signed in. Your gallery and SD cards are not touched. This cannot be undone.",
   ].join("\n\n"),
   confirmLabel: "Delete account",
 };

@@ -1,5 +1,6 @@
 import useCamera from "../hooks/useCamera";
 import useCameraLink from "../hooks/useCameraLink";
+import useConfirm from "../hooks/useConfirm";
 import useServices from "../hooks/useServices";
 import useToast from "../hooks/useToast";
 import useWifiDetailsForm from "../hooks/useWifiDetailsForm";
@@ -7,13 +8,27 @@ import FormSheet from "./FormSheet";
 import Notice from "./Notice";
 import WifiDetailsForm from "./WifiDetailsForm";
 
+const OPEN_NETWORK_QUESTION = {
+  title: "Send without a password?",
+  message:
+    "The camera forgets the WiFi password that it has. It can join only if the network is open.",
+  confirmLabel: "Send",
+  cancelLabel: "Keep editing",
+};
+
 function OpenSheet({ cameraId, onClose }) {
   const { link } = useServices();
   const { connect, error } = useCameraLink(cameraId);
-  const form = useWifiDetailsForm(useCamera(cameraId));
+  const camera = useCamera(cameraId);
+  const form = useWifiDetailsForm(camera);
+  const confirm = useConfirm();
   const toast = useToast();
 
-  const send = form.submit(async (details) => {
+  const sendDetails = form.submit(async (details) => {
+    // The form prefills the current network's name, but the phone does not store its password.
+    const clearsPassword =
+      camera.wifiMode === "network" && details.wifiPassword === "";
+    if (clearsPassword && !(await confirm(OPEN_NETWORK_QUESTION))) return;
     if (!(await connect())) return;
     await link.changeWifi(details);
     onClose();
@@ -25,10 +40,10 @@ function OpenSheet({ cameraId, onClose }) {
       title="Camera WiFi"
       form={form}
       submitLabel="Send to camera"
-      onSubmit={send}
+      onSubmit={sendDetails}
       onClose={onClose}
     >
-      <WifiDetailsForm form={form} onSubmit={send} />
+      <WifiDetailsForm form={form} onSubmit={sendDetails} />
       <Notice tone="danger" message={error?.message} />
     </FormSheet>
   );

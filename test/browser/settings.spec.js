@@ -188,3 +188,22 @@ test("the owner moves the camera to a local network without pairing again", asyn
     wifi: { mode: "network", phase: "ready" },
   });
 });
+
+test("replacing a stored WiFi password with an empty one asks first", async ({
+  stack,
+  openPhone,
+}) => {
+  const { page } = await openDashboard(
+    { stack, openPhone },
+    { camera: { network: true } },
+  );
+  await button(page, "Connect").click();
+  await button(page, /^Settings/).click();
+  await button(page, /^Camera WiFi/).click();
+
+  await button(page, "Send to camera").click();
+
+  await expect(page.getByRole("alertdialog")).toContainText(
+    "Send without a password?",
+  );
+});

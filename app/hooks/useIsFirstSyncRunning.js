@@ -1,6 +1,6 @@
 import useCloud from "./useCloud";
 
-/** While true, an empty collection may only be waiting for its rows. */
+/** True while syncing with no `lastSyncAt`, when collections may be incomplete. */
 export default function useIsFirstSyncRunning() {
   return useCloud(
     ({ status }) => !status.lastSyncAt && status.phase === "syncing",

@@ -80,13 +80,13 @@ export function createSdCard(services) {
 
   async function moveToGallery(copies, options) {
     const outcome = await saved.moveToGallery(copies, options);
-    await downloads.markKeptJobs(outcome.moved, "gallery");
+    await downloads.setAppStorageJobsState(outcome.moved, "gallery");
     return outcome;
   }
 
   async function removeCopies(copies) {
     await saved.remove(copies);
-    await downloads.markKeptJobs(copies, "cancelled");
+    await downloads.setAppStorageJobsState(copies, "cancelled");
   }
 
   async function start() {

@@ -1,5 +1,5 @@
 import { SECOND } from "../durations.js";
-import { pull } from "./pull.js";
+import { pullPage } from "./pull.js";
 
 /**
  * Pulls, and if nothing is new waits until something is, the time is up, the
@@ -23,10 +23,10 @@ export async function longPoll(
   response.once("close", giveUp);
 
   try {
-    let page = await pull(services, session, range);
+    let page = await pullPage(services, session, range);
     while (page.cursor === range.since && mayWait()) {
       await watch.woken();
-      if (mayWait()) page = await pull(services, session, range);
+      if (mayWait()) page = await pullPage(services, session, range);
     }
     return page;
   } finally {

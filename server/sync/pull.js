@@ -20,7 +20,7 @@ function groupByKind(entries, toPass) {
 }
 
 /** Returns up to `limit` changes after the cursor `since`. `layout` is "rows" or "columns". */
-export async function pull(
+export async function pullPage(
   services,
   session,
   { since, layout, limit = LIMITS.rowsPerPage },
@@ -31,7 +31,7 @@ export async function pull(
 
   const reset = reasonToReset(cursor, feed);
   if (reset) {
-    const firstPage = await pull(services, session, { layout, limit });
+    const firstPage = await pullPage(services, session, { layout, limit });
     return { ...firstPage, reset };
   }
 

@@ -5,7 +5,7 @@ import { now } from "../durations.js";
 import { ApiError } from "../http/errors.js";
 import { jsonBody, parse } from "../http/input.js";
 import { longPoll } from "./longPoll.js";
-import { pull } from "./pull.js";
+import { pullPage } from "./pull.js";
 import { push } from "./push.js";
 
 const atMost = (ceiling) => (value) => Math.min(value, ceiling);
@@ -59,7 +59,7 @@ export function syncRoutes(services) {
     const { since, layout, ...batch } = parse(pushBody, body);
     const results = await push(services, session, batch);
     if (since === undefined) return response.json({ results });
-    const page = await pull(services, session, { since, layout });
+    const page = await pullPage(services, session, { since, layout });
     response.json({ results, page });
   }
 

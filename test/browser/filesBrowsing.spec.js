@@ -35,7 +35,7 @@ const TWO_NIGHTS = {
 };
 
 // A file every 30 minutes, so the grid is the same on any date and in any time zone.
-const LONG_CARD = {
+const LARGE_CARD = {
   drawn: false,
   files: Array.from({ length: 2500 }, (_, index) => ({
     takenAtMs: Date.parse("2025-09-01T00:00Z") + index * 30 * 60_000,
@@ -134,7 +134,7 @@ test("a long card is selected by drag, day or all, and scrubbed without fetching
 }) => {
   const { page, camera } = await browseCard(
     { stack, openPhone },
-    { card: LONG_CARD },
+    { card: LARGE_CARD },
   );
   await expect(page.getByText(/^2,500 files · /)).toBeVisible();
 
@@ -181,7 +181,7 @@ test("a drag to the edge scrolls on, and stops selecting when it is let go", asy
 }) => {
   const { page, camera } = await browseCardWithClock(
     { stack, openPhone },
-    { card: LONG_CARD },
+    { card: LARGE_CARD },
   );
   await expect(page.getByText(/^2,500 files · /)).toBeVisible();
   const pressedTile = await tiles(page).first().elementHandle();
@@ -207,7 +207,7 @@ test("a drag to the edge scrolls on, and stops selecting when it is let go", asy
   await expect(summary).toHaveText(summaryAtRelease);
 });
 
-test("Latest stays on its file when the camera takes another", async ({
+test("Latest keeps the displayed file after a new capture", async ({
   stack,
   openPhone,
 }) => {

@@ -78,7 +78,7 @@ test("a claim that the server does not know takes the reset button", async (t) =
   assert.equal((await newcomer.pair()).state, "done");
 });
 
-test("an unsaved claim tells a second phone to finish on the first", async (t) => {
+test("pairing from a second phone fails while a claim is unsaved", async (t) => {
   const { camera, arrive } = newCamera(t);
   const first = await arrive();
   const second = await arrive(first.account);

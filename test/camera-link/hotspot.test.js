@@ -24,7 +24,7 @@ test("a slow hotspot comes up in visible steps while Bluetooth stays usable", as
   assert.deepEqual([...phases], ["waking", "joining", "checking", "connected"]);
 });
 
-test("a hotspot that closes before the join asks to keep the app open", async (t) => {
+test("needWifi rejects if the hotspot closes before the join", async (t) => {
   const { link, time, camera } = await connectedScene(t, { profile: "field" });
   const connecting = link.needWifi();
   await time.until(() => camera.describe().wifi.phase === "starting");

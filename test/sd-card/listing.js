@@ -222,7 +222,7 @@ fieldTest(
 );
 
 fieldTest(
-  "a look without WiFi leaves unlisted files in the new count",
+  "markSeen without WiFi keeps unlisted files in newCount",
   cardOf(2),
   async (field) => {
     await field.openFiles();

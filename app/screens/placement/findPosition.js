@@ -19,23 +19,23 @@ async function getAccessProblem(location) {
 }
 
 /** Polls, because no event reports a change made in the system settings. */
-async function waitForAccess(location, report, signal) {
+async function waitForAccess(location, onUpdate, signal) {
   await location.requestForegroundPermissionsAsync();
   let problem = await getAccessProblem(location);
   while (problem) {
-    report({ problem });
+    onUpdate({ problem });
     await sleep(ACCESS_POLL_MS, signal);
     problem = await getAccessProblem(location);
   }
-  report({ problem: null });
+  onUpdate({ problem: null });
 }
 
 /**
  * Reports `{fix}` each time the GPS does better, or `{problem}`. Then it stops
  * listening, so that the pin stays at the tree when the user walks away.
  */
-export default async function findPosition(location, report, signal) {
-  await waitForAccess(location, report, signal);
+export default async function findPosition(location, onUpdate, signal) {
+  await waitForAccess(location, onUpdate, signal);
 
   let best = null;
   let onFirstFix;
@@ -52,12 +52,12 @@ export default async function findPosition(location, report, signal) {
     ({ coords }) => {
       if (!isBetter(toFix(coords), best)) return;
       best = toFix(coords);
-      report({ fix: best });
+      onUpdate({ fix: best });
       onFirstFix();
     },
   );
 
-  const timeout = setTimeout(() => report({ problem: "noFix" }), SEARCH_MS);
+  const timeout = setTimeout(() => onUpdate({ problem: "noFix" }), SEARCH_MS);
   try {
     await untilAborted(firstFix, signal).finally(() => clearTimeout(timeout));
     await sleep(SEARCH_MS, signal);

@@ -10,19 +10,19 @@ export function createActions(session) {
   const { control, signal } = session;
 
   // A refusal is often news as well, such as a card that has filled up.
-  async function withFreshStatus(work, { awaitsStatus = true } = {}) {
-    const refresh = () => session.refreshStatus().catch(ignore);
+  async function withFreshStatus(operation, { awaitsStatus = true } = {}) {
+    const refreshStatus = () => session.refreshStatus().catch(ignore);
     try {
-      await work();
+      await operation();
     } catch (error) {
-      if (!isLinkFault(error)) await refresh();
+      if (!isLinkFault(error)) await refreshStatus();
       throw error;
     }
-    const refreshed = refresh();
-    if (awaitsStatus) await refreshed;
+    const statusPromise = refreshStatus();
+    if (awaitsStatus) await statusPromise;
   }
 
-  const capture = (command, options) =>
+  const createCaptureAction = (command, options) =>
     shared(() => withFreshStatus(() => command({ signal }), options));
 
   async function changeWifi(details) {
@@ -45,9 +45,9 @@ export function createActions(session) {
 
   return {
     // Only the record button depends on the new status.
-    takePhoto: capture(control.takePhoto, { awaitsStatus: false }),
-    startRecording: capture(control.startRecording),
-    stopRecording: capture(control.stopRecording),
+    takePhoto: createCaptureAction(control.takePhoto, { awaitsStatus: false }),
+    startRecording: createCaptureAction(control.startRecording),
+    stopRecording: createCaptureAction(control.stopRecording),
     changeWifi,
     clearClaim,
   };

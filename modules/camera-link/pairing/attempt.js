@@ -81,7 +81,7 @@ export function createAttempt(parts, { store, inTurn, retry }) {
 
   /** Needs no camera, so a failure is the form's to show and the session stays put. */
   async function finish(details) {
-    const cameraId = await enrolment.save(details);
+    const cameraId = await enrolment.saveCamera(details);
     await end();
     store.setState({ state: "done", cameraId });
   }
@@ -93,6 +93,6 @@ export function createAttempt(parts, { store, inTurn, retry }) {
     submitWifi,
     finish,
     end,
-    abandon: () => steps.end(() => enrolment?.abandon()),
+    abandon: () => steps.end(() => enrolment?.cancelEnrolment()),
   };
 }

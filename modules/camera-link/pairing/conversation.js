@@ -3,7 +3,7 @@ import { controlOver } from "../osc/control.js";
 import { tryFor } from "../promises.js";
 
 const STEP_LIMIT_MS = 10_000;
-const UNCLAIM_LIMIT_MS = 8000;
+const UNCLAIM_TIMEOUT_MS = 8000;
 
 /**
  * Timed steps with a camera that is being paired. If the link drops while the
@@ -38,7 +38,7 @@ export function createConversation({ radio, timeStep, signal }, sighting) {
    * needs an open channel. Without `pass`, it repeats the idempotent claim to get one.
    */
   const tryToUnclaim = (pass, claimParameters) =>
-    tryFor(UNCLAIM_LIMIT_MS, async (deadline) => {
+    tryFor(UNCLAIM_TIMEOUT_MS, async (deadline) => {
       const options = { signal: deadline.signal };
       const ownerPass =
         pass ??

@@ -9,12 +9,12 @@ export function createEnrolment(parts, sighting) {
   const { serial } = sighting;
   const conversation = createConversation(parts, sighting);
   const newId = platform.crypto.randomUUID();
-  const learned = {};
+  const state = {};
   let hasBegunSaving = false;
 
   /** One of the camera's controls, as a timed step. */
   const ask = (name, ...parameters) =>
-    conversation.step(learned.pass, (control, options) =>
+    conversation.step(state.pass, (control, options) =>
       control[name](...parameters, options),
     );
 
@@ -30,22 +30,22 @@ export function createEnrolment(parts, sighting) {
 
   /** `claimKey` is set while the camera may hold a claim that has no record yet. */
   function setClaimKey(claimKey) {
-    learned.claimKey = claimKey;
+    state.claimKey = claimKey;
     if (claimKey) unsavedClaims.set(serial, sighting.name);
     else unsavedClaims.delete(serial);
   }
 
   const getClaimParameters = () => ({
-    code: learned.code,
-    claimKey: learned.claimKey,
-    release: learned.release,
+    code: state.code,
+    claimKey: state.claimKey,
+    release: state.release,
     membershipId: membershipId(),
     deviceId: cloud.deviceId,
   });
 
   async function connect() {
-    learned.info = await conversation.open();
-    return learned.info;
+    state.info = await conversation.open();
+    return state.info;
   }
 
   /** Changes nothing on the camera. Resolves with its record, if it has one. */
@@ -55,47 +55,47 @@ export function createEnrolment(parts, sighting) {
       ask("checkCode", { code, claimKey }),
     );
     const plan = await planClaim(parts, { serial, ...claimed });
-    Object.assign(learned, { code, pass: plan.pass, release: plan.release });
+    Object.assign(state, { code, pass: plan.pass, release: plan.release });
     setClaimKey(plan.action === "resume" ? claimKey : null);
     return findBySerial(cloud, serial);
   }
 
   // Stored before the camera hears it, so a lost reply or a killed app loses nothing.
-  async function newClaimKey() {
+  async function createClaimKey() {
     const claimKey = platform.crypto.randomUUID();
     await cloud.rememberClaim(serial, { claimKey });
     return claimKey;
   }
 
-  async function claim() {
-    if (!learned.claimKey) setClaimKey(await newClaimKey());
+  async function claimCamera() {
+    if (!state.claimKey) setClaimKey(await createClaimKey());
     const parameters = getClaimParameters();
     const { claimNumber, secret, pass } = await ask("claim", parameters);
-    learned.pass = pass;
-    learned.claim = { claimNumber, claimSecret: secret, pass };
+    state.pass = pass;
+    state.claim = { claimNumber, claimSecret: secret, pass };
   }
 
   async function provision(wifiDetails) {
-    if (!learned.pass) await claim();
+    if (!state.pass) await claimCamera();
     const control = {
       setWifi: (wifi) => ask("setWifi", wifi),
       readWifi: () => ask("readWifi"),
     };
     await applyWifi(control, wifiDetails, signal);
-    learned.status = await ask("readStatus");
+    state.status = await ask("readStatus");
   }
 
   /** Resolves with the camera's id once it is stored on the phone. */
-  async function save({ name, siteId }) {
+  async function saveCamera({ name, siteId }) {
     hasBegunSaving = true;
     const id = cameraId();
-    const { info, status } = learned;
+    const { info, status } = state;
     const fields = { name, siteId, ...toRecordWifi(status.wifi) };
 
-    if (learned.claim) {
+    if (state.claim) {
       await cloud.addCamera({
         ...fields,
-        ...learned.claim,
+        ...state.claim,
         id,
         serial,
         model: info.model,
@@ -111,10 +111,10 @@ export function createEnrolment(parts, sighting) {
   }
 
   /** Rolls back an unsaved claim, which would block pairing from every other phone. */
-  async function abandon() {
-    if (learned.claimKey && !hasBegunSaving) {
+  async function cancelEnrolment() {
+    if (state.claimKey && !hasBegunSaving) {
       const isCleared = await conversation.tryToUnclaim(
-        learned.pass,
+        state.pass,
         getClaimParameters(),
       );
       if (isCleared) setClaimKey(null);
@@ -126,8 +126,8 @@ export function createEnrolment(parts, sighting) {
     connect,
     authenticate,
     provision,
-    save,
-    abandon,
+    saveCamera,
+    cancelEnrolment,
     blockedUntil: () => lockouts.until(serial),
     close: conversation.close,
   };

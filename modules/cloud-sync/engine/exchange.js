@@ -64,7 +64,7 @@ export function createExchange(context) {
     const entries = ledger.waiting().slice(0, LIMITS.editsPerPush);
     const edits = await Promise.all(entries.map(toWire));
     const batchSize = getBatchSize(edits);
-    const sent = entries.slice(0, batchSize);
+    const batchEntries = entries.slice(0, batchSize);
     const { results, news } = await feed.push({
       edits: edits.slice(0, batchSize),
       since: ledger.checkpoint().cursor,
@@ -73,12 +73,12 @@ export function createExchange(context) {
     });
     if (news.wasRestored) {
       await ledger.changeQueue((queue) =>
-        renewRejected(queue, sent, results, context.newEditId),
+        renewRejected(queue, batchEntries, results, context.newEditId),
       );
       await takeIn(news);
     } else {
-      await takeIn(news, sent);
-      await settle(sent, results);
+      await takeIn(news, batchEntries);
+      await settle(batchEntries, results);
     }
   }
 

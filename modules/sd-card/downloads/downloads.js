@@ -127,13 +127,13 @@ export function createDownloads(parts) {
     adjustAndShow();
   }
 
-  // An `add` that ran first has replaced the finished batch that the user meant.
+  // Queued jobs mean that an earlier `add` replaced the finished batch.
   async function dismissBatch(cameraId) {
     if (batches.of(cameraId).counts.queued === 0) await removeBatch(cameraId);
   }
 
   /** Sets the jobs of `copies`, which have left app storage, to `state`. */
-  async function markKeptJobs(copies, state) {
+  async function setAppStorageJobsState(copies, state) {
     for (const batch of batches.all()) {
       const jobs = copies
         .map(batch.jobFor)
@@ -165,7 +165,7 @@ export function createDownloads(parts) {
     cancel: (cameraId) => inOrder(cancel, cameraId),
     dismiss: (cameraId) => inOrder(dismissBatch, cameraId),
     removeBatch: (cameraId) => inOrder(removeBatch, cameraId),
-    markKeptJobs,
+    setAppStorageJobsState,
     pause: (cameraId) => setPaused(cameraId, "user"),
     resume: (cameraId) => setPaused(cameraId, null),
     progressOf: (file) =>

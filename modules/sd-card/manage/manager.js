@@ -17,13 +17,13 @@ export function createManager(cameraId, view, parts) {
     }
   }
 
-  /** Takes the loss that the user agreed to, so that a card swapped in since is refused. */
-  async function format(agreed) {
-    const { storageId } = agreed;
+  /** Formats only the card with `confirmedLoss.storageId`, so a swapped card is refused. */
+  async function format(confirmedLoss) {
+    const { storageId } = confirmedLoss;
     requireRight(cameraId, "format");
-    // Checked only if no loss was agreed to, or a user in front of the lens could never format.
-    if (agreed.unsavedCount === 0 && !agreed.isLowerBound) {
-      await requireNoCaptureSince(agreed);
+    // Checked only when `unsavedCount` is exactly 0; otherwise repeated PIR triggers would block every format.
+    if (confirmedLoss.unsavedCount === 0 && !confirmedLoss.isLowerBound) {
+      await requireNoCaptureSince(confirmedLoss);
     }
     await link.camera().files.format(storageId);
 

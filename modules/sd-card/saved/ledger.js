@@ -78,10 +78,10 @@ export function createLedger({ files, folders }) {
   async function countCopies(storageId) {
     await loadCard(storageId);
     const marks = galleryMarksOf(storageId).entries;
-    const onlyKept = [...kept.entries.values()].filter(
+    const appOnlyCopies = [...kept.entries.values()].filter(
       (copy) => copy.storageId === storageId && !marks.has(copy.key),
     );
-    return marks.size + onlyKept.length;
+    return marks.size + appOnlyCopies.length;
   }
 
   return {

@@ -27,9 +27,9 @@ export default function useFileTask() {
     };
   }, []);
 
-  function reportFailures(failed, failedAs) {
-    const title = `${countOf(failed.length, "file")} ${failedAs}`;
-    if (isMounted.current) setFailures({ title, failed });
+  function reportFailures(failedFiles, failureLabel) {
+    const title = `${countOf(failedFiles.length, "file")} ${failureLabel}`;
+    if (isMounted.current) setFailures({ title, failed: failedFiles });
     else toast(title);
   }
 

@@ -14,7 +14,7 @@ export default function FileDetail({ route }) {
   const { name } = useCamera(cameraId);
   const { index } = useCard(cameraId);
   const files = useFilteredFiles(index.files, filter, fileKey);
-  // The first listing after `openedAt` fixes the newest file, so a later capture does not replace it.
+  // The first listing after `openedAt` sets `firstKey`, so later captures do not change the displayed file.
   const [openedAt] = useState(() => new Date().toISOString());
   const newestKey = index.listedAt >= openedAt ? files[0]?.key : undefined;
 

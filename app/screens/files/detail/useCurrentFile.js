@@ -7,21 +7,23 @@ import { useMemo, useState } from "react";
  */
 export default function useCurrentFile(files, firstKey, byVisit) {
   const days = useMemo(() => groupByDay(files), [files]);
-  const ordered = useMemo(() => days.flatMap((day) => day.files), [days]);
-  const [place, setPlace] = useState({ key: firstKey, position: 0 });
+  const orderedFiles = useMemo(() => days.flatMap((day) => day.files), [days]);
+  const [cursor, setCursor] = useState({ key: firstKey, index: 0 });
 
   // Until `firstKey` is given, the newest file is shown.
-  const pinnedKey = place.key ?? firstKey;
+  const pinnedKey = cursor.key ?? firstKey;
   const currentKey = pinnedKey ?? files[0]?.key;
-  const found = useMemo(
-    () => ordered.findIndex(({ key }) => key === currentKey),
-    [ordered, currentKey],
+  const foundIndex = useMemo(
+    () => orderedFiles.findIndex(({ key }) => key === currentKey),
+    [orderedFiles, currentKey],
   );
-  const position =
-    found < 0 ? Math.min(place.position, ordered.length - 1) : found;
-  const file = ordered[position];
-  const hasMoved = file?.key !== place.key || position !== place.position;
-  if (file && pinnedKey && hasMoved) setPlace({ key: file.key, position });
+  const index =
+    foundIndex < 0
+      ? Math.min(cursor.index, orderedFiles.length - 1)
+      : foundIndex;
+  const file = orderedFiles[index];
+  const hasMoved = file?.key !== cursor.key || index !== cursor.index;
+  if (file && pinnedKey && hasMoved) setCursor({ key: file.key, index });
 
   const group = useMemo(() => {
     const day = days.find((each) => each.files.includes(file))?.files ?? [];
@@ -33,8 +35,8 @@ export default function useCurrentFile(files, firstKey, byVisit) {
   return {
     file,
     group,
-    previous: ordered[position - 1],
-    next: ordered[position + 1],
-    show: ({ key }) => setPlace({ key, position }),
+    previous: orderedFiles[index - 1],
+    next: orderedFiles[index + 1],
+    show: ({ key }) => setCursor({ key, index }),
   };
 }

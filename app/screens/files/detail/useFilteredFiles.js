@@ -4,7 +4,7 @@ import useServices from "../../../hooks/useServices";
 
 /**
  * The `files` that match the grid's `filter`. "Not saved" never drops `openedKey`
- * or a file saved after mount, which would put another file under the Delete button.
+ * or a file saved after mount, which would change the file that Delete acts on.
  */
 export default function useFilteredFiles(files, filter, openedKey) {
   const { saved } = useServices().sdCard;
@@ -17,9 +17,9 @@ export default function useFilteredFiles(files, filter, openedKey) {
   });
 
   return useMemo(() => {
-    const ofKind = filterByKind(files, filter.kind, ({ key }) =>
+    const filesOfKind = filterByKind(files, filter.kind, ({ key }) =>
       hiddenKeys.has(key),
     );
-    return filterByHour(ofKind, filter.hour);
+    return filterByHour(filesOfKind, filter.hour);
   }, [files, filter, hiddenKeys]);
 }

@@ -6,7 +6,7 @@ import { tick } from "../../../utils/haptics";
 
 export const LONG_PRESS_MS = 350;
 const EDGE_POINTS = 56;
-const CREEP = { everyMs: 16, maxPoints: 16 };
+const AUTO_SCROLL = { intervalMs: 16, maxPoints: 16 };
 
 /** From -1 at the top edge to 1 at the bottom edge, and 0 well away from both. */
 function edgePull(y, viewHeight) {
@@ -47,17 +47,17 @@ export default function useDragSelect({ layout, metrics, scroll, selection }) {
 
   const hasLeftAnchor = drag !== null && drag.tile !== drag.anchor;
   const pull = hasLeftAnchor ? edgePull(drag.finger.y, scroll.viewHeight) : 0;
-  const isCreeping = pull !== 0;
-  const creep = useEffectEvent(() => {
-    scroll.scrollTo(scroll.getOffset() + pull * CREEP.maxPoints);
+  const isAutoScrolling = pull !== 0;
+  const stepAutoScroll = useEffectEvent(() => {
+    scroll.scrollTo(scroll.getOffset() + pull * AUTO_SCROLL.maxPoints);
     reach(drag.finger, drag);
   });
   // A passive effect is cleaned up late, so the interval could fire with `drag` already null.
   useLayoutEffect(() => {
-    if (!isCreeping) return;
-    const timer = setInterval(() => creep(), CREEP.everyMs);
+    if (!isAutoScrolling) return;
+    const timer = setInterval(() => stepAutoScroll(), AUTO_SCROLL.intervalMs);
     return () => clearInterval(timer);
-  }, [isCreeping]);
+  }, [isAutoScrolling]);
 
   const gesture = Gesture.Pan()
     .runOnJS(true)

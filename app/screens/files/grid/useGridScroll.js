@@ -25,14 +25,14 @@ export default function useGridScroll({ layout, headerHeight, viewHeight }) {
     setRowTop(isInDays ? layout.row(layout.rowIndexAt(y)).top : null);
   }
 
-  function scrollTo(wanted) {
-    const y = clamp(wanted, 0, maxOffset);
+  function scrollTo(targetOffset) {
+    const y = clamp(targetOffset, 0, maxOffset);
     scrollerRef.current.scrollTo({ y, animated: false });
     follow(y);
   }
 
   const shownLayout = useRef(layout);
-  const holdPlace = useEffectEvent((before) => {
+  const preserveScrollPosition = useEffectEvent((before) => {
     const y = offset.current - headerHeight;
     const newY = keepPlace(y, before, layout);
     // Scrolling to where it already is would stop a fling dead.
@@ -41,7 +41,7 @@ export default function useGridScroll({ layout, headerHeight, viewHeight }) {
   });
   // A change of `headerHeight` moves the rows without a scroll event.
   useLayoutEffect(() => {
-    holdPlace(shownLayout.current);
+    preserveScrollPosition(shownLayout.current);
     shownLayout.current = layout;
   }, [layout, headerHeight]);
 

@@ -1,5 +1,6 @@
 export { createReassembler, toPackets } from "./bluetooth/framing.js";
 export { REPLY_UUID, REQUEST_UUID, SERVICE_UUID } from "./bluetooth/gatt.js";
+export { HEARTBEAT_MS } from "./connection/session.js";
 export { isConnected, isConnecting, stateFor } from "./connection/state.js";
 export { failure as linkFailure, ignore, isLinkFault } from "./failures.js";
 export { createCameraLink } from "./link.js";

@@ -11,7 +11,7 @@ import { createRouter } from "./router.js";
 import { createStatusLog } from "./statusLog.js";
 import { createWifiLink } from "./wifiLink.js";
 
-const HEARTBEAT_MS = 4000;
+export const HEARTBEAT_MS = 4000;
 
 /** One camera's two links, from the first Connect until the user leaves it. */
 export function createSession(cameraId, parts) {

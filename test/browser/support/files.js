@@ -1,11 +1,11 @@
 import { hash } from "node:crypto";
 import { readdir, readFile } from "node:fs/promises";
 import { join } from "node:path";
+import { HEARTBEAT_MS } from "@gloaming/modules/camera-link";
 import { expect } from "@playwright/test";
 import { button } from "./controls.js";
 import { connectCamera, ownerWithCamera } from "./dashboard.js";
 
-const STATUS_POLL_MS = 4000;
 const TILE_NAME = /^(Photo|Video|Visit of \d+ files), \d\d:\d\d/;
 
 export const tiles = (page) => page.getByRole("button", { name: TILE_NAME });
@@ -44,7 +44,7 @@ export function browseCardWithClock({ stack, openPhone }, cameraOptions) {
 
 /** Skips the wait for the link's next status poll. Needs `browseCardWithClock`. */
 export const advanceToStatusPoll = (page) =>
-  page.clock.fastForward(STATUS_POLL_MS);
+  page.clock.fastForward(HEARTBEAT_MS);
 
 export async function selectTiles(page, ...positions) {
   await button(page, "Select").click();

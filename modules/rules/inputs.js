@@ -90,7 +90,10 @@ export const notesSchema = storableText()
 export const wifiSsidSchema = storableText()
   .trim()
   .min(1, "Enter the network's name.")
-  .max(LIMITS.wifiSsid, tooLong(LIMITS.wifiSsid));
+  .refine(
+    (ssid) => new TextEncoder().encode(ssid).length <= LIMITS.wifiSsidBytes,
+    "That is too long to be a network's name.",
+  );
 
 /** The empty string means an open network. */
 export const wifiPasswordSchema = storableText()

@@ -9,6 +9,7 @@ import {
   sixDigitCodeSchema,
   timeSchema,
   wifiPasswordSchema,
+  wifiSsidSchema,
 } from "./inputs.js";
 
 const faultIn = (schema, input) =>
@@ -73,6 +74,16 @@ test("a name may hold an emoji, but not half of one, a control code or nothing",
   assert.match(faultIn(cameraNameSchema, "Sett \ud83e"), /can't be saved/);
   assert.match(faultIn(cameraNameSchema, "Se\u0000tt"), /can't be saved/);
   assert.equal(faultIn(cameraNameSchema, "   "), "Give the camera a name.");
+});
+
+test("an SSID is limited to 32 UTF-8 bytes, not 32 characters", () => {
+  for (const longestSsid of ["a".repeat(32), "ή".repeat(16), "🦡".repeat(8)]) {
+    assert.equal(wifiSsidSchema.parse(longestSsid), longestSsid);
+    assert.equal(
+      faultIn(wifiSsidSchema, `${longestSsid}a`),
+      "That is too long to be a network's name.",
+    );
+  }
 });
 
 test("an empty WiFi password is accepted, for an open network", () => {

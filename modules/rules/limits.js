@@ -8,7 +8,7 @@ export const LIMITS = {
   email: 254,
   passwordMin: 8,
   passwordMax: 200,
-  wifiSsid: 32,
+  wifiSsidBytes: 32,
   wifiPasswordMin: 8,
   wifiPasswordMax: 63,
   inviteDays: 7,

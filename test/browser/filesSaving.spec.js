@@ -9,12 +9,13 @@ import {
   tiles,
 } from "./support/files.js";
 import { expect, expectAccessible, test } from "./support/fixtures.js";
+import { setVisibility } from "./support/phone.js";
 
-test("Save new checks for room, copies every byte through faults, and saves twice only when asked", async ({
+test("Save new rechecks free space on return to the foreground", async ({
   stack,
   openPhone,
 }) => {
-  const { page, camera, set } = await browseCard(
+  const { page, set } = await browseCard(
     { stack, openPhone },
     { card: noiseCard(4) },
   );
@@ -24,9 +25,22 @@ test("Save new checks for room, copies every byte through faults, and saves twic
   await expect(page.getByText(/4 files · 800 kB · about/)).toBeVisible();
   await expect(page.getByRole("alert")).toContainText("only 500 kB free");
   await expect(button(page, "Save 4 files")).toBeDisabled();
-  await button(page, "Close").click();
 
+  await setVisibility(page, "hidden");
   await set({ freeBytes: 8e9 });
+  await setVisibility(page, "visible");
+  await expect(button(page, "Save 4 files")).toBeEnabled();
+});
+
+test("Save new copies every byte through faults, and saves twice only when asked", async ({
+  stack,
+  openPhone,
+}) => {
+  const { page, camera } = await browseCard(
+    { stack, openPhone },
+    { card: noiseCard(4) },
+  );
+  await expect(tiles(page)).toHaveCount(4);
   camera.addFault({ on: "file", kind: "damage" });
   camera.addFault({ on: "file", kind: "cut", afterBytes: 5000, skip: 1 });
   await saveNew(page);

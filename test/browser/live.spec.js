@@ -3,6 +3,7 @@ import { openDashboard } from "./support/dashboard.js";
 import { expect, expectAccessible, test } from "./support/fixtures.js";
 import { dragRight, pinch } from "./support/gestures.js";
 import { expectVideoPlaying, openLiveView } from "./support/live.js";
+import { setVisibility } from "./support/phone.js";
 
 const HOUR_MS = 3_600_000;
 
@@ -18,15 +19,6 @@ async function figure(page, name) {
   const text = await page.getByText(new RegExp(`^${name} \\d`)).textContent();
   return Number(/[\d.]+/.exec(text)[0]);
 }
-
-const setVisibility = (page, state) =>
-  page.evaluate((value) => {
-    Object.defineProperty(document, "visibilityState", {
-      value,
-      configurable: true,
-    });
-    document.dispatchEvent(new Event("visibilitychange"));
-  }, state);
 
 test("live view asks for WiFi, then plays on through a snapshot and a recording", async ({
   stack,

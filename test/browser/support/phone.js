@@ -12,6 +12,16 @@ export async function signIn(page, { email, password }) {
   await page.getByRole("heading", { name: "Cameras", exact: true }).waitFor();
 }
 
+/** Moves the app to the background ("hidden") or the foreground ("visible"). */
+export const setVisibility = (page, state) =>
+  page.evaluate((value) => {
+    Object.defineProperty(document, "visibilityState", {
+      value,
+      configurable: true,
+    });
+    document.dispatchEvent(new Event("visibilitychange"));
+  }, state);
+
 /** Opens the app as a new phone with storage of its own, signed in if given an account. */
 export async function openPhone(
   browser,

@@ -1,10 +1,11 @@
-import { useState } from "react";
+import { useMemo, useState } from "react";
 import Button from "../../../components/Button";
 import ChoiceList from "../../../components/ChoiceList";
 import Notice from "../../../components/Notice";
 import Sheet from "../../../components/Sheet";
 import Spinner from "../../../components/Spinner";
 import useAction from "../../../hooks/useAction";
+import useAppActive from "../../../hooks/useAppActive";
 import useServices from "../../../hooks/useServices";
 import { describeAmount, describeWait } from "../../../utils/fileWords";
 import { countOf, formatBytes } from "../../../utils/format";
@@ -69,9 +70,15 @@ function Choices({ cameraId, choices, onClose }) {
 export default function SaveNewSheet({ cameraId, index, unsaved, onClose }) {
   const { downloads } = useServices().sdCard;
   const { newAfterId, complete } = index;
+  // Space is freed in other apps, so the plan is recomputed on return to the foreground.
+  const isAppActive = useAppActive();
+  const planInput = useMemo(
+    () => ({ unsaved, isAppActive }),
+    [unsaved, isAppActive],
+  );
   const { value: choices, error } = useLoaded(
     () => planChoices(downloads, cameraId, unsaved, newAfterId),
-    unsaved,
+    planInput,
   );
 
   return (

@@ -14,6 +14,9 @@ const allowBrowsers = cors({
   exposedHeaders: ["Accept-Ranges", "Content-Digest", "Content-Range", "ETag"],
 });
 
+// The protocol requires no Content-Type on requests.
+const parseJsonBody = express.json({ limit: "256kb", type: () => true });
+
 // Express knows an error handler by its four parameters.
 function refuseBadJson(error, request, response, next) {
   const refusal = new Refusal(
@@ -28,7 +31,7 @@ function refuseBadJson(error, request, response, next) {
 export async function startCamera(options = {}) {
   const camera = createCamera(options);
   const app = express()
-    .use(allowBrowsers, express.json({ limit: "256kb" }), refuseBadJson)
+    .use(allowBrowsers, parseJsonBody, refuseBadJson)
     .use(camera.serve);
   const listener = await listenOnLoopback(app, options.port).catch(() =>
     listenOnLoopback(app),

@@ -68,6 +68,24 @@ test("a browser may keep its preflight, and read the range headers", async (t) =
   );
 });
 
+test("a command is parsed as JSON whatever its Content-Type", async (t) => {
+  const farm = await startFarm();
+  t.after(farm.close);
+  const camera = await farm.add();
+  const { pass } = camera.claim();
+  camera.joinNetwork();
+
+  const response = await fetch(`${camera.origin}/osc/commands/execute`, {
+    method: "POST",
+    headers: {
+      Authorization: `Bearer ${pass}`,
+      "Content-Type": "application/x-www-form-urlencoded",
+    },
+    body: JSON.stringify({ name: "camera._keepAlive" }),
+  });
+  assert.equal((await response.json()).state, "done");
+});
+
 test("a folder serves as a card, and is never changed", async (t) => {
   const folder = await newFolder(t);
   const photo = await sharp({

@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import exifr from "exifr";
 import sharp from "sharp";
+import { FRAMES_PER_LOOP } from "../../dev/camera/pictures/liveAction.js";
 import { drawScene } from "../../dev/camera/pictures/scene.js";
 import { HABITATS } from "../../dev/camera/pictures/scenery/index.js";
 import { animalOf } from "../../dev/camera/pictures/visit.js";
@@ -80,10 +81,13 @@ test("the stream sends stamped frames whose pictures differ", async (t) => {
       );
     assert.equal(part.length, head.length + Number(length) + 2);
     assert.ok(Number(stamp) > Date.now());
-    if (frames.push(part.subarray(head.length, -2)) === 2) break;
+    frames.push(part.subarray(head.length, -2));
+    // Consecutive frames are identical while no animal is in view.
+    const hasChanged = !frames.at(-1).equals(frames[0]);
+    if (hasChanged || frames.length === FRAMES_PER_LOOP) break;
   }
   assert.equal((await sharp(frames[0]).metadata()).format, "jpeg");
-  assert.notDeepEqual(frames[0], frames[1]);
+  assert.notDeepEqual(frames[0], frames.at(-1));
 });
 
 test("every animal shows in its habitat", async () => {

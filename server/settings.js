@@ -33,15 +33,28 @@ const origins = z
     ),
   );
 
+function isPercentEncoded(url) {
+  try {
+    decodeURIComponent(url);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+function createConnectionUrlSchema(protocol, example) {
+  const error = `must be an address like ${example}, with symbols in the password percent-encoded`;
+  return z
+    .url({ protocol, error, abort: true })
+    .refine(isPercentEncoded, error);
+}
+
 const environment = z.object({
-  DATABASE_URL: z.url({
-    protocol: /^postgres(ql)?$/,
-    error: "must be an address like postgres://user:password@host/database",
-  }),
-  SMTP_URL: z.url({
-    protocol: /^smtps?$/,
-    error: "must be an address like smtps://user:password@host",
-  }),
+  DATABASE_URL: createConnectionUrlSchema(
+    /^postgres(ql)?$/,
+    "postgres://user:password@host/database",
+  ),
+  SMTP_URL: createConnectionUrlSchema(/^smtps?$/, "smtps://user:password@host"),
   MAIL_FROM: z
     .string("must be a sender like Gloaming <hello@example.org>")
     .regex(/\S@\S/),

@@ -58,6 +58,21 @@ test("a wrong value is named but never repeated", () => {
   }
 });
 
+test("symbols in a connection URL's password must be percent-encoded", () => {
+  const protocols = { DATABASE_URL: "postgres", SMTP_URL: "smtps" };
+  for (const [name, protocol] of Object.entries(protocols)) {
+    const getErrors = (password) =>
+      faultsIn({
+        ...REQUIRED,
+        [name]: `${protocol}://gloaming:${password}@host.invalid`,
+      });
+    for (const password of ["100%sure", "50%beef", "a/b", "a#b"]) {
+      assert.match(getErrors(password).join(), /percent-encoded$/);
+      assert.deepEqual(getErrors(encodeURIComponent(password)), []);
+    }
+  }
+});
+
 test("origins may have spaces and a closing slash", () => {
   const CORS_ORIGINS = "https://a.example.test/, http://localhost:8081";
   assert.deepEqual(readSettings({ ...REQUIRED, CORS_ORIGINS }).corsOrigins, [

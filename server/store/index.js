@@ -17,6 +17,8 @@ const OUTAGE_CODE = /^(08|53|57|E[A-Z]+$)/;
 // The driver gives these no code.
 const OUTAGE_MESSAGE =
   /^Connection terminated|^timeout exceeded|^Query read timeout|is not queryable$/;
+// SQLSTATEs insufficient_privilege, invalid_schema_name and read_only_sql_transaction.
+const UNWRITABLE_DATABASE_CODES = ["42501", "3F000", "25006"];
 
 function isOutage(error) {
   const { code, message } = error.original ?? error;
@@ -47,7 +49,10 @@ async function connect(url) {
     return sequelize;
   } catch (error) {
     await sequelize.close();
-    if (!isOutage(error)) throw error;
+    const isUnwritable = UNWRITABLE_DATABASE_CODES.includes(
+      error.original?.code,
+    );
+    if (!isOutage(error) && !isUnwritable) throw error;
     throw new SetupError(
       `Can't use the database at DATABASE_URL: ${error.message || error.original.code}`,
     );

@@ -9,6 +9,7 @@ import {
   send,
 } from "../support/accounts.js";
 import { startCable } from "../support/cable.js";
+import { createTestDatabase } from "../support/database.js";
 import { cameraUpdate, newSite } from "../support/edits.js";
 import {
   expectAccepted,
@@ -119,5 +120,20 @@ test("an invitation that is made without SMTP goes out later", async (t) => {
   assert.match(
     (await needs.inbox.waitFor(({ to }) => to === email)).subject,
     /invited/,
+  );
+});
+
+test("a database that rejects writes is reported as a DATABASE_URL error at start", async (t) => {
+  const { url: databaseUrl, drop } = await createTestDatabase();
+  t.after(drop);
+  const databaseName = new URL(databaseUrl).pathname.slice(1);
+  await sql(
+    { databaseUrl },
+    `ALTER DATABASE ${databaseName} SET default_transaction_read_only = on`,
+  );
+
+  await assert.rejects(
+    start({ DATABASE_URL: databaseUrl }),
+    /Can't use the database at DATABASE_URL/,
   );
 });

@@ -49,8 +49,14 @@ function applyOnce(world, edit, actor) {
   return result;
 }
 
-/** Judges a phone's queued edits in order, in one transaction. Resolves to a result for each. */
-export function push({ writer, vault }, session, { edits, sentAt }) {
+/** Maps the id of each changed camera to its stored row, or to undefined if it is new. */
+function getPreviousCameras(world) {
+  const changedIds = [...(world.touched.camera ?? [])];
+  return new Map(changedIds.map((id) => [id, world.base.camera?.get(id)]));
+}
+
+/** Applies `edits` in order, in one transaction. Resolves to `{results, previousCameras}`. */
+export function pushEdits({ writer, vault }, session, { edits, sentAt }) {
   const clockOffsetMs = clockOffsetOf(sentAt);
   const prepared = edits.map((input) =>
     prepare(input, { vault, userId: session.userId }),
@@ -59,8 +65,9 @@ export function push({ writer, vault }, session, { edits, sentAt }) {
 
   return writer.write(session, scope, (world, caller) => {
     const actor = { ...caller, clockOffsetMs };
-    return prepared.map(
+    const results = prepared.map(
       ({ edit, refusal }) => refusal ?? applyOnce(world, edit, actor),
     );
+    return { results, previousCameras: getPreviousCameras(world) };
   });
 }

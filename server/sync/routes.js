@@ -6,7 +6,8 @@ import { ApiError } from "../http/errors.js";
 import { jsonBody, parse } from "../http/input.js";
 import { longPoll } from "./longPoll.js";
 import { pullPage } from "./pull.js";
-import { push } from "./push.js";
+import { pushEdits } from "./push.js";
+import { omitUnchangedColumns } from "./unchangedColumns.js";
 
 const atMost = (ceiling) => (value) => Math.min(value, ceiling);
 
@@ -57,9 +58,17 @@ export function syncRoutes(services) {
     if (format !== SYNC_FORMAT) throw new ApiError("updateNeeded");
 
     const { since, layout, ...batch } = parse(pushBody, body);
-    const results = await push(services, session, batch);
+    const { results, previousCameras } = await pushEdits(
+      services,
+      session,
+      batch,
+    );
     if (since === undefined) return response.json({ results });
-    const page = await pullPage(services, session, { since, layout });
+
+    let page = await pullPage(services, session, { since, layout });
+    if (layout === "columns") {
+      page = omitUnchangedColumns(page, since, previousCameras);
+    }
     response.json({ results, page });
   }
 

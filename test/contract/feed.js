@@ -7,7 +7,13 @@ import {
   signInAgain,
   signUp,
 } from "../support/accounts.js";
-import { cameraUpdate, edit, newCamera, newSite } from "../support/edits.js";
+import {
+  cameraUpdate,
+  edit,
+  newCamera,
+  newSite,
+  statusReport,
+} from "../support/edits.js";
 import {
   expectAccepted,
   expectError,
@@ -20,6 +26,13 @@ import {
 
 const page = (client, query = "") =>
   expectSuccess(client.request("GET", `/sync?${query}`));
+
+/** Pushes `edits`, and returns the camera columns of the response's page. */
+async function pushForCameraColumns(client, since, edits) {
+  const body = { ...pushBody(edits), since, layout: "columns" };
+  const response = await expectSuccess(client.request("POST", "/sync", body));
+  return response.page.changes.camera;
+}
 
 export default function feed(backend) {
   it("sends exactly the public fields of every kind, and never a camera's secret", async () => {
@@ -76,6 +89,40 @@ export default function feed(backend) {
     const reply = await expectSuccess(owner.request("POST", "/sync", body));
     assert.deepEqual(reply.results, [{ outcome: "accepted" }]);
     assert.deepEqual(reply.page.tombstones.camera, [cameraId]);
+  });
+
+  it("omits unchanged camera columns from a push response", async () => {
+    const { owner, cameraId } = await ownerWithCamera(backend);
+    const { cursor } = await page(owner);
+
+    const columns = await pushForCameraColumns(owner, cursor, [
+      cameraUpdate(cameraId, { name: "Pond" }),
+    ]);
+
+    assert.deepEqual(columns, { id: [cameraId], name: ["Pond"], version: [2] });
+  });
+
+  it("sends every camera column if another write came after the cursor", async () => {
+    const { owner, cameraId } = await ownerWithCamera(backend);
+    const { cursor } = await page(owner);
+    await expectAccepted(owner, statusReport(cameraId));
+
+    const columns = await pushForCameraColumns(owner, cursor, [
+      cameraUpdate(cameraId, { name: "Pond" }),
+    ]);
+
+    assert.deepEqual(Object.keys(columns), RECORD_FIELDS.camera);
+  });
+
+  it("sends every camera column for a repeated push", async () => {
+    const { owner, cameraId } = await ownerWithCamera(backend);
+    const { cursor } = await page(owner);
+    const edits = [cameraUpdate(cameraId, { name: "Pond" })];
+    await pushForCameraColumns(owner, cursor, edits);
+
+    const columns = await pushForCameraColumns(owner, cursor, edits);
+
+    assert.deepEqual(Object.keys(columns), RECORD_FIELDS.camera);
   });
 
   it("wakes a waiting pull at a change, and ends it empty without one", async () => {

@@ -28,8 +28,10 @@ export function createReplica(storage, keys) {
 
   function applyKind(kind, changes) {
     const byId = new Map(rows[kind]);
-    for (const [id, row] of changes) {
-      if (row) {
+    for (const [id, fields] of changes) {
+      if (fields) {
+        // A push response omits the fields that have not changed.
+        const row = byId.has(id) ? { ...byId.get(id), ...fields } : fields;
         byId.set(id, row);
         shelves[kind].put(row);
       } else {
